@@ -1,0 +1,35 @@
+import * as v from 'valibot';
+
+import { ADVISOR_LIMITS, CardSchema, MessageSchema, ProfileSchema } from '../domain/advisor';
+import { LIMITS, RegimenSchema } from '../domain/item';
+import { textUpTo } from '../domain/text';
+
+export const REVIEW_PATH = '/advisor/review';
+export const REVIEW_TIMEOUT_MS = 45_000;
+
+/** Its value is the same for every subscriber on a plan, so it identifies no one. */
+export const ENTITLEMENT_HEADER = 'X-Entitlement';
+export const SANDBOX_PROOF = { trial: 'sandbox-trial', paid: 'sandbox-paid' } as const;
+
+// Strict throughout, so that an id, a note or a timestamp is refused and never relayed.
+export const ReviewRequestSchema = v.strictObject({
+  stack: v.pipe(v.array(v.strictObject(RegimenSchema.entries)), v.maxLength(LIMITS.items)),
+  profile: v.strictObject(ProfileSchema.entries),
+  question: v.pipe(textUpTo(ADVISOR_LIMITS.question), v.nonEmpty('empty')),
+  history: v.pipe(
+    v.array(v.strictObject(v.pick(MessageSchema, ['role', 'text']).entries)),
+    v.maxLength(ADVISOR_LIMITS.history),
+  ),
+});
+
+/** Cards that fail validation are dropped, and the text is kept. */
+export const ReviewReplySchema = v.object({
+  text: v.pipe(MessageSchema.entries.text, v.nonEmpty()),
+  cards: v.pipe(
+    v.fallback(v.array(v.fallback(v.nullable(CardSchema), null)), []),
+    v.transform((cards) => cards.filter((card) => card !== null).slice(0, ADVISOR_LIMITS.cards)),
+  ),
+});
+
+export type ReviewRequest = v.InferOutput<typeof ReviewRequestSchema>;
+export type ReviewReply = v.InferOutput<typeof ReviewReplySchema>;

@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+
+import { BLANK_PROFILE, MessageSchema, ProfileSchema } from './advisor';
+import { DateSchema, type LocalDate } from './dates';
+import { IdSchema, ItemSchema, LIMITS, SlotSchema } from './item';
+import { loggedDates, logsOn } from './logbook';
+import { RevisionSchema } from './revisions';
+import { dayOf, type SlotTimes } from './slotTimes';
+import { streakOn } from './streak';
+import { StampSchema, stampOf, toStamp, wallTimeOf, type Moment, type WallTime } from './time';
+import { SettingsSchema, type PortableData } from './userData';
+
+export const EXPORT_FORMAT = 1;
+
+export const ExportSchema = v.object({
+  items: v.pipe(v.array(ItemSchema), v.maxLength(LIMITS.items, 'tooMany')),
+  logs: v.array(
+    v.object({
+      itemId: IdSchema,
+      date: DateSchema,
+      slot: SlotSchema,
+      status: v.picklist(['taken', 'skipped']),
+      at: StampSchema,
+      markedLater: v.nullish(v.boolean()),
+    }),
+  ),
+  revisions: v.nullish(v.array(v.object({ itemId: IdSchema, ...RevisionSchema.entries })), []),
+  streak: v.nullish(v.object({ celebrated: v.nullish(v.array(v.number()), []) }), {}),
+  settings: v.nullish(SettingsSchema, {}),
+  profile: v.nullish(ProfileSchema, BLANK_PROFILE),
+  advisorMessages: v.nullish(v.array(MessageSchema), []),
+});
+
+export type ExportFile = v.InferOutput<typeof ExportSchema>;
+
+/** What a log's time implies. The file carries `markedLater` only where the truth differs. */
+export const seemsLate = (at: WallTime, date: LocalDate, slotTimes: SlotTimes): boolean =>
+  dayOf(at, slotTimes) > date;
+
+export const writeExport = (data: PortableData, now: Moment): string => {
+  const { items, revisions, logbook, celebrated, settings, profile, thread } = data;
+  const logs = loggedDates(logbook).flatMap((date) =>
+    logsOn(logbook, date).map(({ itemId, slot, status, at, late }) => ({
+      id: `${itemId}:${date}:${slot}`,
+      itemId,
+      date,
+      slot,
+      status,
+      at: toStamp(at),
+      markedLater: late === seemsLate(at, date, settings.slotTimes) ? undefined : late,
+    })),
+  );
+  return JSON.stringify({
+    format: EXPORT_FORMAT,
+    exportedAt: stampOf(now),
+    items: [...items.values()],
+    logs,
+    streak: { ...streakOn(data, dayOf(wallTimeOf(now), settings.slotTimes)), celebrated },
+    settings,
+    profile,
+    advisorMessages: thread,
+    revisions: [...revisions].flatMap(([itemId, list]) =>
+      list.map((revision) => ({ itemId, ...revision })),
+    ),
+  });
+};

@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+/** The words of a name, without case, accents or punctuation. */
+export const wordsOf = (text: string): string[] =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase()
+    .split(/[\s\-\u2010-\u2015_,/()+]+/)
+    .filter(Boolean);
+
+/** The form in which names are compared: "Omega 3" and "omega-3" fold alike. */
+export const fold = (text: string): string => wordsOf(text).join('');
+
+/** Trimmed text of at most `limit` characters, counted in code points. */
+export const textUpTo = (limit: number): v.GenericSchema<string> =>
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.check((text) => text.length <= limit || [...text].length <= limit, 'tooLong'),
+  );
