@@ -1,0 +1,14 @@
+import { EventEmitter } from 'eventemitter3';
+
+import type { LocalDate } from '../domain/dates';
+
+type Events = {
+  /** A milestone was reached that hasn't been celebrated. */
+  milestone: [];
+  /** A tick, or any other change, made today complete. */
+  dayComplete: [];
+  /** A notification was pressed. */
+  openDay: [date: LocalDate];
+};
+
+export const events = new EventEmitter<Events>();
