@@ -1,0 +1,63 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { themed } from '../../theme/theme';
+import { Text } from '../Text';
+
+type Props = PropsWithChildren<ViewProps & { label: string; error?: string }>;
+
+export const FieldError = ({ error }: Pick<Props, 'error'>): ReactNode =>
+  error !== undefined && (
+    <Text variant="caption" tone="red" role="alert" aria-live="polite">
+      {error}
+    </Text>
+  );
+
+/** A label above a control, and its error below. The control carries the name for screen readers. */
+export const Field = ({ label, error, children, style, ...props }: Props): ReactNode => (
+  <View style={[useStyles().field, style]} {...props}>
+    <Text variant="captionStrong" tone="inkSoft" aria-hidden>
+      {label}
+    </Text>
+    {children}
+    <FieldError error={error} />
+  </View>
+);
+
+/** Two fields side by side, or one above the other when text is large. */
+export const FieldPair = ({
+  first,
+  second,
+}: {
+  first: ReactNode;
+  second: ReactNode;
+}): ReactNode => {
+  const styles = useStyles();
+  return (
+    <View style={styles.pair}>
+      <View style={styles.half}>{first}</View>
+      <View style={styles.half}>{second}</View>
+    </View>
+  );
+};
+
+/** The outline that every kind of control shares. */
+export const useControlStyles = themed(({ colors, font, radius, size, space }) => ({
+  box: {
+    minHeight: size.control,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.muted,
+    borderRadius: radius.tile,
+    backgroundColor: colors.card,
+  },
+  padded: { paddingHorizontal: space.md, paddingVertical: space.sm + space.xxs },
+  text: { ...font('body'), lineHeight: undefined, color: colors.ink },
+  invalid: { borderColor: colors.red },
+}));
+
+const useStyles = themed(({ space, largeText }) => ({
+  field: { gap: space.xs },
+  pair: { flexDirection: largeText ? 'column' : 'row', gap: space.md },
+  half: largeText ? {} : { flex: 1 },
+}));

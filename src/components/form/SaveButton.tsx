@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { t } from '../../services/strings';
+import { Button } from '../Button';
+
+/** Fills a form sheet's footer. */
+export const SaveButton = ({ onPress }: { onPress: () => void }): ReactNode => (
+  <Button label={t('app.save')} onPress={onPress} style={styles.fill} />
+);
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,68 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+
+import { Covered } from './Covered';
+import { followEvents } from './followEvents';
+import { PermissionGuide } from './PermissionGuide';
+import { navigationRef, type Routes } from './routes';
+import { Tabs } from './Tabs';
+import { BackendSheet } from '../screens/Backend/BackendSheet';
+import { CelebrationSheet } from '../screens/Celebration/CelebrationSheet';
+import { ConsentSheet } from '../screens/Consent/ConsentSheet';
+import { DayScreen } from '../screens/Day/DayScreen';
+import { DoseMenuSheet } from '../screens/DoseMenu/DoseMenuSheet';
+import { ItemSheet } from '../screens/Item/ItemSheet';
+import { ProfileSheet } from '../screens/Profile/ProfileSheet';
+import { navigationThemeOf } from '../theme/navigationTheme';
+import { useTheme } from '../theme/theme';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const SHEET = {
+  presentation: 'containedTransparentModal',
+  animation: 'none',
+  gestureEnabled: false,
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export const RootStack = (): ReactNode => {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+  const [isReady, setIsReady] = useState(false);
+  useEffect(() => (isReady ? followEvents() : undefined), [isReady]);
+
+  // `getComponent` leaves a screen's code unrun until the screen is opened.
+  const screens = useMemo(
+    () => (
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Covered>{children}</Covered>}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Day" getComponent={() => DayScreen} />
+        <Stack.Group screenOptions={SHEET}>
+          <Stack.Screen name="Item" getComponent={() => ItemSheet} />
+          <Stack.Screen name="DoseMenu" getComponent={() => DoseMenuSheet} />
+          <Stack.Screen name="Celebration" getComponent={() => CelebrationSheet} />
+          <Stack.Screen name="Consent" getComponent={() => ConsentSheet} />
+          <Stack.Screen name="Profile" getComponent={() => ProfileSheet} />
+          <Stack.Screen name="Backend" getComponent={() => BackendSheet} />
+        </Stack.Group>
+      </Stack.Navigator>
+    ),
+    [],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setIsReady(true)}
+    >
+      {screens}
+      <PermissionGuide />
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import { Covered } from './Covered';
+import type { TabName } from './routes';
+import { TabBar } from './TabBar';
+import { AdvisorScreen } from '../screens/Advisor/AdvisorScreen';
+import { CalendarScreen } from '../screens/Calendar/CalendarScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { StackScreen } from '../screens/Stack/StackScreen';
+import { TodayScreen } from '../screens/Today/TodayScreen';
+
+const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+
+export const Tabs = (): ReactNode => (
+  <Tab.Navigator
+    backBehavior="firstRoute"
+    screenOptions={{ headerShown: false }}
+    screenLayout={({ children }) => <Covered tab>{children}</Covered>}
+    tabBar={(props) => <TabBar {...props} />}
+  >
+    <Tab.Screen name="Today" component={TodayScreen} />
+    <Tab.Screen name="Stack" getComponent={() => StackScreen} />
+    <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} />
+    <Tab.Screen name="Advisor" getComponent={() => AdvisorScreen} />
+    <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
+  </Tab.Navigator>
+);

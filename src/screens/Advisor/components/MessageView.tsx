@@ -1,0 +1,81 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { Button } from '../../../components/Button';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import type { Message } from '../../../domain/advisor';
+import { joined } from '../../../services/format';
+import { t } from '../../../services/strings';
+import { useFailures } from '../../../store/advisor';
+import { themed } from '../../../theme/theme';
+import { useAsk } from '../useAsk';
+import { Formatted } from './Formatted';
+import { Recommendation } from './Recommendation';
+
+type Props = { message: Message; canSend: boolean };
+
+const Question = ({ message: { id, text, status }, canSend }: Props): ReactNode => {
+  const styles = useStyles();
+  const ask = useAsk();
+  const failure = useFailures((failures) => failures[id]);
+  return (
+    <View testID="message" style={styles.question}>
+      <View style={styles.bubble}>
+        <Text selectable>{text}</Text>
+      </View>
+      {status === 'pending' && (
+        <View style={styles.waiting}>
+          <ActivityIndicator size="small" aria-label={t('advisor.waiting')} />
+          <Text variant="caption" tone="inkSoft">
+            {t('advisor.waiting')}
+          </Text>
+        </View>
+      )}
+      {status === 'failed' && (
+        <Text variant="caption" tone="red" role="alert" aria-live="polite">
+          {joined([t('advisor.failed'), failure && t(`advisor.failures.${failure}`)], ' ')}
+        </Text>
+      )}
+      {status === 'failed' && canSend && (
+        <Button
+          mode="contained-tonal"
+          label={t('advisor.retry')}
+          onPress={() => ask({ retry: id })}
+        />
+      )}
+    </View>
+  );
+};
+
+/** The app, not the model, ends every reply with the disclaimer. */
+const Reply = ({ message: { id, text, cards } }: Props): ReactNode => (
+  <View testID="message">
+    <Section>
+      <Formatted text={text} />
+      {cards.map((card, index) => (
+        <Recommendation key={index} card={card} at={{ messageId: id, index }} />
+      ))}
+      <Text variant="micro" tone="inkSoft">
+        {t('advisor.disclaimer')}
+      </Text>
+    </Section>
+  </View>
+);
+
+const ByRole = (props: Props): ReactNode =>
+  props.message.role === 'user' ? <Question {...props} /> : <Reply {...props} />;
+
+export const MessageView = memo(ByRole);
+
+const useStyles = themed(({ colors, radius, space }) => ({
+  question: { alignItems: 'flex-end', gap: space.xs, marginTop: space.xs, marginLeft: space.xxl },
+  bubble: {
+    maxWidth: '100%',
+    padding: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.leafWash,
+  },
+  waiting: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+}));

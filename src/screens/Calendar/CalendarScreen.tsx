@@ -1,0 +1,63 @@
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { DayGrid } from './components/DayGrid';
+import { Legend } from './components/Legend';
+import { MedalShelf } from './components/MedalShelf';
+import { MonthSwitcher } from './components/MonthSwitcher';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { dateIn, daysIn, monthOf, type Month } from '../../domain/dates';
+import { summarize } from '../../domain/days';
+import { useFocusedStore } from '../../hooks/useFocusedStore';
+import { useTabScroll } from '../../hooks/useTabScroll';
+import { t } from '../../services/strings';
+import { useData } from '../../store/data';
+import { useNow } from '../../store/now';
+import { useProgress } from '../../store/progress';
+import { themed } from '../../theme/theme';
+
+export const CalendarScreen = (): ReactNode => {
+  const styles = useStyles();
+  const scrollRef = useTabScroll();
+  const today = useNow((now) => now.today);
+  const history = useFocusedStore(useData, (data) => data);
+  const firstDate = useFocusedStore(useProgress, (progress) => progress.firstDate ?? today);
+  // Undefined follows the current month as it turns.
+  const [chosen, setChosen] = useState<Month>();
+
+  const last = monthOf(today);
+  const first = firstDate < today ? monthOf(firstDate) : last;
+  const month = chosen && chosen >= first && chosen < last ? chosen : last;
+  const days = useMemo(
+    () => summarize(history, dateIn(month, 1), dateIn(month, daysIn(month)), today),
+    [history, month, today],
+  );
+  const count = days.filter(({ state }) => state !== 'none' && state !== 'pending').length;
+  const complete = days.filter(({ state }) => state === 'complete').length;
+
+  return (
+    <Page
+      scrollRef={scrollRef}
+      headerScrolls
+      header={
+        <>
+          <MonthSwitcher
+            month={month}
+            first={first}
+            last={last}
+            onChange={(next) => setChosen(next === last ? undefined : next)}
+          />
+          <DayGrid days={days} today={today} />
+          <Legend />
+        </>
+      }
+    >
+      <Text variant="subtitle" style={styles.total}>
+        {count > 0 ? t('calendar.monthTotal', { complete, count }) : t('calendar.noDays')}
+      </Text>
+      <MedalShelf />
+    </Page>
+  );
+};
+
+const useStyles = themed(({ space }) => ({ total: { padding: space.xs, paddingTop: space.sm } }));

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Medal } from '../../../components/milestone/Medal';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { MILESTONES } from '../../../domain/milestones';
+import { useFocusedStore } from '../../../hooks/useFocusedStore';
+import { t } from '../../../services/strings';
+import { useData } from '../../../store/data';
+import { useProgress } from '../../../store/progress';
+import { size } from '../../../theme/scale';
+import { themed } from '../../../theme/theme';
+
+const Shelf = (): ReactNode => {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const celebrated = useData((data) => data.celebrated);
+  const current = useFocusedStore(useProgress, ({ streak }) => streak.current);
+  const best = useFocusedStore(useProgress, ({ streak }) => streak.best);
+  const next = MILESTONES.find((days) => days > current && !celebrated.includes(days));
+
+  return (
+    <>
+      <Section>
+        <Row
+          icon={Link}
+          label={t('milestones.reached', { count: current })}
+          detail={`${t('streak.best')} ${best}`}
+        />
+      </Section>
+      <Section title={t('milestones.title')}>
+        <View style={styles.shelf}>
+          {MILESTONES.map((milestone) =>
+            celebrated.includes(milestone) ? (
+              <Touch
+                key={milestone}
+                aria-label={t('milestones.replay', { count: milestone })}
+                onPress={() => navigation.navigate('Celebration', { milestone })}
+                style={styles.place}
+              >
+                <Medal milestone={milestone} size={size.emblem} />
+              </Touch>
+            ) : (
+              <View
+                key={milestone}
+                accessible
+                role="img"
+                aria-label={t('milestones.locked', { count: milestone })}
+                style={styles.place}
+              >
+                <View style={[styles.blank, milestone === next && styles.next]}>
+                  <Text variant="strong" tone="inkSoft" maxScale={1.5}>
+                    {milestone}
+                  </Text>
+                </View>
+              </View>
+            ),
+          )}
+        </View>
+        <Text variant="caption" tone="inkSoft" centered>
+          {next ? t('milestones.toGo', { count: next - current, next }) : t('milestones.allEarned')}
+        </Text>
+      </Section>
+    </>
+  );
+};
+
+/** The streak, and the medals earned so far. A tap on one replays its celebration. */
+export const MedalShelf = memo(Shelf);
+
+const useStyles = themed(({ colors, radius, space }) => ({
+  shelf: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
+  place: {
+    width: '25%',
+    height: size.emblem,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.card,
+  },
+  blank: {
+    width: size.emblem - space.sm,
+    height: size.emblem - space.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.line,
+  },
+  next: { borderColor: colors.glow },
+}));

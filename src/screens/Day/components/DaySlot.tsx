@@ -1,0 +1,21 @@
+import { memo, type ReactNode } from 'react';
+
+import { DoseCard } from '../../../components/dose/DoseCard';
+import { SlotHeading } from '../../../components/SlotHeading';
+import type { LocalDate } from '../../../domain/dates';
+import type { Slot } from '../../../domain/item';
+import { useDoseKeys } from '../../../hooks/useDoseKeys';
+
+const Doses = ({ date, slot }: { date: LocalDate; slot: Slot }): ReactNode => {
+  const keys = useDoseKeys(date, slot);
+  return (
+    <>
+      {keys.length > 0 && <SlotHeading slot={slot} />}
+      {keys.map((key) => (
+        <DoseCard key={date + key} date={date} doseKey={key} />
+      ))}
+    </>
+  );
+};
+
+export const DaySlot = memo(Doses);

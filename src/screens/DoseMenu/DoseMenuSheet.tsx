@@ -1,0 +1,74 @@
+import CircleMinus from 'lucide-react-native/icons/circle-minus';
+import Clock from 'lucide-react-native/icons/clock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState, type ReactNode } from 'react';
+
+import { ChangeTime } from './ChangeTime';
+import { clearDose } from '../../components/dose/toggle';
+import { useDose } from '../../components/dose/useDose';
+import { Row } from '../../components/Row';
+import { Sheet, useCloseSheet } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import type { ScreenProps } from '../../navigation/routes';
+import { dateText, joined } from '../../services/format';
+import { t } from '../../services/strings';
+import { useData } from '../../store/data';
+import { logDoses, only } from '../../store/doseActions';
+
+export const DoseMenuSheet = ({ route, navigation }: ScreenProps<'DoseMenu'>): ReactNode => {
+  const { date, doseKey } = route.params;
+  const close = useCloseSheet();
+  // As it was on opening, so that the rows don't change while the sheet slides away.
+  const [view] = useState(useDose(date, doseKey));
+  const [isChangingTime, setIsChangingTime] = useState(false);
+  const note = useData((data) => data.items.get(view?.dose.itemId ?? '')?.note);
+  if (!view) return null;
+
+  const { dose, name, amount, status } = view;
+  const thenClose = (action: () => unknown) => (): void => {
+    action();
+    close();
+  };
+
+  return (
+    <Sheet title={name}>
+      <Text variant="caption" tone="inkSoft">
+        {joined([amount, t(`slots.${dose.slot}`), dateText(date, 'dayAndMonth'), status])}
+      </Text>
+      {note ? <Text>{note}</Text> : null}
+      {isChangingTime ? (
+        <ChangeTime date={date} dose={dose} onDone={close} />
+      ) : (
+        <>
+          {dose.mark ? (
+            <Row
+              icon={Undo2}
+              label={t('app.undo')}
+              onPress={thenClose(() => clearDose(date, dose))}
+            />
+          ) : (
+            <Row
+              icon={CircleMinus}
+              label={t('dose.skip')}
+              onPress={thenClose(() => logDoses(date, only(doseKey), 'skipped'))}
+            />
+          )}
+          <Row
+            icon={Clock}
+            label={t('dose.changeTime')}
+            detail={dose.mark?.status === 'taken' ? undefined : t('dose.marksTaken')}
+            onPress={() => setIsChangingTime(true)}
+          />
+          {!dose.removed && (
+            <Row
+              icon={Pencil}
+              label={t('dose.editItem')}
+              onPress={() => navigation.replace('Item', { id: dose.itemId })}
+            />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+};

@@ -1,0 +1,97 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, type ScrollView } from 'react-native';
+
+import { DeleteButton } from './components/DeleteButton';
+import { DetailFields } from './components/DetailFields';
+import { DoseFields } from './components/DoseFields';
+import { NameField } from './components/NameField';
+import { ScheduleFields } from './components/ScheduleFields';
+import { errorsOf } from './formErrors';
+import { useItemForm } from './useItemForm';
+import { Banner } from '../../components/Banner';
+import { SaveButton } from '../../components/form/SaveButton';
+import { showNotice } from '../../components/notices';
+import { Sheet, useCloseSheet } from '../../components/Sheet';
+import { isPending } from '../../domain/doses';
+import { duplicateSlots, LIMITS, type Item } from '../../domain/item';
+import { readForm } from '../../domain/itemForm';
+import type { ScreenProps } from '../../navigation/routes';
+import { amountText, habits, joined, slotsText } from '../../services/format';
+import { t } from '../../services/strings';
+import { markCardAdded } from '../../store/advisor';
+import { useData } from '../../store/data';
+import { logDoses } from '../../store/doseActions';
+import { saveItem, type Saved } from '../../store/itemActions';
+
+const announceSaved = ({ today, overdue }: Saved): void => {
+  if (overdue.length === 0) return showNotice(t('app.saved'));
+  const keys = overdue.map((dose) => dose.key);
+  showNotice(t('item.savedOverdue'), {
+    label: t('item.skipToday'),
+    onPress: () => logDoses(today, (dose) => keys.includes(dose.key) && isPending(dose), 'skipped'),
+  });
+};
+
+const cardNote = (item: Item): string =>
+  item.kind === 'medication'
+    ? t('item.medicationFromCard')
+    : t('item.fromCard', {
+        current: joined(
+          [amountText(item), slotsText(item.slots), !item.active && t('stack.paused')],
+          ', ',
+        ),
+      });
+
+/** Add item and Edit item. */
+export const ItemSheet = ({ route }: ScreenProps<'Item'>): ReactNode => {
+  const { card } = route.params;
+  const close = useCloseSheet();
+  const scroll = useRef<ScrollView>(null);
+  const state = useItemForm(route.params);
+  const { id, existing, form, dirty } = state;
+  const items = useData((data) => data.items);
+  const [tries, setTries] = useState(0);
+  const hasTried = tries > 0;
+
+  const { fields, problems, either } = readForm(form, habits().decimalSign);
+  const errors = hasTried ? errorsOf(problems) : {};
+  const duplicates = duplicateSlots(items.values(), { id, name: form.name, slots: form.slots });
+  const isFull = !items.has(id) && items.size >= LIMITS.items;
+
+  const save = (): void => {
+    if (!fields || isFull) {
+      setTries(tries + 1);
+      Keyboard.dismiss();
+      if (problems.name || problems.dose || isFull) scroll.current?.scrollTo({ y: 0 });
+      else if (problems.form || problems.note) scroll.current?.scrollToEnd();
+      return;
+    }
+    announceSaved(saveItem(id, fields));
+    if (card) markCardAdded(card);
+    close();
+  };
+
+  return (
+    <Sheet
+      title={t(existing ? 'item.edit' : 'item.add')}
+      dirty={dirty}
+      scrollRef={scroll}
+      footer={
+        <>
+          {existing && <DeleteButton item={existing} onDeleted={close} />}
+          <SaveButton onPress={save} />
+        </>
+      }
+    >
+      {isFull && <Banner text={t('item.stackFull', { count: LIMITS.items })} />}
+      {card && existing && <Banner text={cardNote(existing)} />}
+      <NameField {...state} error={errors.name} autoFocus={!existing && !card} tries={tries} />
+      {duplicates.length > 0 && (
+        <Banner text={t('item.duplicate', { slots: slotsText(duplicates) })} />
+      )}
+      <DoseFields {...state} error={errors.dose} either={hasTried ? either : undefined} />
+      <ScheduleFields {...state} errors={errors} />
+      <DetailFields {...state} errors={errors} />
+    </Sheet>
+  );
+};

@@ -1,0 +1,76 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Field } from '../../../components/form/Field';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { size } from '../../../theme/scale';
+import { themed } from '../../../theme/theme';
+
+type Choice<Value> = { value: Value; label: string; shown?: string; icon?: LucideIcon };
+
+type Props<Value> = {
+  label: string;
+  choices: readonly Choice<Value>[];
+  chosen: readonly Value[];
+  error: string | undefined;
+  onChange: (chosen: Value[]) => void;
+};
+
+/** A row of checkboxes. A chosen one is filled and shows a check. */
+export const Choices = <Value extends string | number>(props: Props<Value>): ReactNode => {
+  const { label, choices, chosen, error, onChange } = props;
+  const styles = useStyles();
+  return (
+    <Field label={label} error={error}>
+      <View role="group" aria-label={label} style={styles.row}>
+        {choices.map(({ value, label: name, shown = name, icon }) => {
+          const isOn = chosen.includes(value);
+          const tone = isOn ? 'onLeaf' : 'ink';
+          const mark = isOn ? Check : icon;
+          return (
+            <Touch
+              key={value}
+              role="checkbox"
+              aria-checked={isOn}
+              aria-label={name}
+              onPress={() =>
+                onChange(isOn ? chosen.filter((other) => other !== value) : [...chosen, value])
+              }
+              style={[styles.choice, icon && styles.wide, isOn && styles.on]}
+            >
+              <View style={styles.mark}>
+                {mark && <Icon of={mark} tone={tone} size={size.iconSmall} />}
+              </View>
+              <Text variant="captionStrong" tone={tone}>
+                {shown}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </Field>
+  );
+};
+
+const useStyles = themed(({ colors, radius, space, largeText, narrow }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  choice: {
+    flexGrow: 1,
+    // Seven thumb-sized days don't fit one narrow row.
+    flexBasis: largeText || narrow ? '22%' : '12%',
+    maxWidth: '24.5%',
+    minHeight: size.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.panel,
+  },
+  wide: largeText ? { flexBasis: '45%', maxWidth: '50%' } : { flexBasis: '22%' },
+  on: { backgroundColor: colors.leaf },
+  mark: { height: size.iconSmall },
+}));

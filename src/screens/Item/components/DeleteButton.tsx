@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { showNotice } from '../../../components/notices';
+import type { Item } from '../../../domain/item';
+import { t } from '../../../services/strings';
+import { deleteItem } from '../../../store/itemActions';
+
+export const DeleteButton = ({
+  item,
+  onDeleted,
+}: {
+  item: Item;
+  onDeleted: () => void;
+}): ReactNode => {
+  const [asking, setAsking] = useState(false);
+  const confirm = (): void => {
+    setAsking(false);
+    deleteItem(item.id);
+    showNotice(t('item.deleted'));
+    onDeleted();
+  };
+  return (
+    <>
+      <Button mode="text" destructive label={t('app.delete')} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title={t('item.deleteTitle', { name: item.name })}
+          body={t('item.deleteBody')}
+          dismiss={{ label: t('app.cancel'), onPress: () => setAsking(false) }}
+          actions={[{ label: t('app.delete'), destructive: true, onPress: confirm }]}
+        />
+      )}
+    </>
+  );
+};

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { FieldPair } from '../../../components/form/Field';
+import { Select } from '../../../components/form/Select';
+import { TextField } from '../../../components/form/TextField';
+import { writeAmount, writeDose } from '../../../domain/doseText';
+import { UNITS } from '../../../domain/item';
+import { habits } from '../../../services/format';
+import { t } from '../../../services/strings';
+import { themed } from '../../../theme/theme';
+import type { ItemFormState } from '../useItemForm';
+
+type Props = ItemFormState & { error: string | undefined; either: readonly number[] | undefined };
+
+export const DoseFields = ({ form, change, error, either }: Props): ReactNode => {
+  const styles = useStyles();
+  const { decimalSign } = habits();
+  return (
+    <>
+      <FieldPair
+        first={
+          <TextField
+            label={t('item.dose')}
+            placeholder={form.kind === 'medication' ? t('dose.asPrescribed') : undefined}
+            value={form.dose}
+            onChangeText={(dose) => change({ dose })}
+            inputMode="decimal"
+            error={error}
+          />
+        }
+        second={
+          <Select
+            label={t('item.unit')}
+            value={form.doseUnit}
+            options={[
+              { value: null, label: t('item.noUnit') },
+              ...UNITS.map((value) => ({ value, label: t(`units.${value}`) })),
+            ]}
+            onChange={(doseUnit) => change({ doseUnit })}
+          />
+        }
+      />
+      {either && (
+        <View style={styles.either}>
+          {either.map((amount) => (
+            <Button
+              key={amount}
+              mode="contained-tonal"
+              label={writeAmount(amount, decimalSign)}
+              onPress={() => change({ dose: writeDose(amount, decimalSign) })}
+            />
+          ))}
+        </View>
+      )}
+    </>
+  );
+};
+
+const useStyles = themed(({ space }) => ({ either: { flexDirection: 'row', gap: space.sm } }));

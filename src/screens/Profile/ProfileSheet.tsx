@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import * as v from 'valibot';
+
+import { FieldPair } from '../../components/form/Field';
+import type { Option } from '../../components/form/OptionPicker';
+import { SaveButton } from '../../components/form/SaveButton';
+import { Select } from '../../components/form/Select';
+import { TextField } from '../../components/form/TextField';
+import { showNotice } from '../../components/notices';
+import { Sheet, useCloseSheet } from '../../components/Sheet';
+import { ADVISOR_LIMITS, DIETS, ProfileSchema } from '../../domain/advisor';
+import { t } from '../../services/strings';
+import { saveProfile } from '../../store/advisor';
+import { useData } from '../../store/data';
+
+/** A restored profile may hold a value that the list lacks. */
+const optionsOf = (listed: readonly string[], saved: string | null): Option<string | null>[] =>
+  [...new Set([null, ...listed, saved])].map((value) => ({
+    value,
+    label: value ?? t('profile.unset'),
+  }));
+
+export const ProfileSheet = (): ReactNode => {
+  const close = useCloseSheet();
+  const saved = useData((data) => data.profile);
+  const [initial] = useState({ ...saved, goals: saved.goals.join('\n') });
+  const [form, setForm] = useState(initial);
+  const change = (part: Partial<typeof form>): void => setForm({ ...form, ...part });
+
+  const goals = form.goals.split('\n').filter((goal) => goal.trim() !== '');
+  const { success, output, issues } = v.safeParse(ProfileSchema, { ...form, goals });
+  const isInvalid = (field: string): boolean =>
+    issues?.some((issue) => issue.path?.[0].key === field) ?? false;
+
+  const save = (): void => {
+    if (!success) return;
+    saveProfile(output);
+    showNotice(t('app.saved'));
+    close();
+  };
+
+  return (
+    <Sheet
+      title={t('profile.title')}
+      dirty={JSON.stringify(form) !== JSON.stringify(initial)}
+      footer={<SaveButton onPress={save} />}
+    >
+      <TextField
+        label={t('profile.goals')}
+        placeholder={t('profile.goalsPlaceholder')}
+        value={form.goals}
+        onChangeText={(text) => change({ goals: text })}
+        error={isInvalid('goals') ? t('profile.goalsError', ADVISOR_LIMITS) : undefined}
+        multiline
+      />
+      <Select
+        label={t('profile.diet')}
+        value={form.diet}
+        options={DIETS.map((value) => ({ value, label: t(`profile.diets.${value}`) }))}
+        onChange={(diet) => change({ diet })}
+      />
+      <TextField
+        label={t('profile.routine')}
+        placeholder={t('profile.routinePlaceholder')}
+        value={form.routine}
+        onChangeText={(routine) => change({ routine })}
+        error={
+          isInvalid('routine')
+            ? t('item.errors.tooLong', { count: ADVISOR_LIMITS.routine })
+            : undefined
+        }
+        multiline
+      />
+      <FieldPair
+        first={
+          <Select
+            label={t('profile.ageBand')}
+            value={form.ageBand}
+            options={optionsOf(t('profile.ageBands', { returnObjects: true }), saved.ageBand)}
+            onChange={(ageBand) => change({ ageBand })}
+          />
+        }
+        second={
+          <Select
+            label={t('profile.sex')}
+            value={form.sex}
+            options={optionsOf(t('profile.sexes', { returnObjects: true }), saved.sex)}
+            onChange={(sex) => change({ sex })}
+          />
+        }
+      />
+    </Sheet>
+  );
+};

@@ -1,0 +1,40 @@
+import Constants from 'expo-constants';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactNode } from 'react';
+
+import { DataSection } from './components/DataSection';
+import { ProSection } from './components/ProSection';
+import { ReminderSection } from './components/ReminderSection';
+import { SlotTimesSection } from './components/SlotTimesSection';
+import { Page, PageTitle } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { useTabScroll } from '../../hooks/useTabScroll';
+import { openLink, SUPPLEMENT_ADVICE_URL } from '../../services/links';
+import { t } from '../../services/strings';
+
+export const SettingsScreen = (): ReactNode => (
+  <Page scrollRef={useTabScroll()} header={<PageTitle title={t('tabs.Settings')} />}>
+    <SlotTimesSection />
+    <ReminderSection />
+    <DataSection />
+    <ProSection />
+    <Section title={t('settings.leaves')}>
+      <Text variant="caption">{t('settings.leavesSearch')}</Text>
+      <Text variant="caption">{t('settings.leavesAdvisor')}</Text>
+      <Text variant="caption">{t('settings.leavesExport')}</Text>
+    </Section>
+    <Section
+      title={t('settings.about')}
+      note={t('settings.version', { version: Constants.expoConfig?.version })}
+    >
+      <Text variant="caption">{t('disclaimer.body')}</Text>
+      <Row
+        icon={ExternalLink}
+        label={t('disclaimer.readMore')}
+        onPress={() => openLink(SUPPLEMENT_ADVICE_URL)}
+      />
+    </Section>
+  </Page>
+);

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Server from 'lucide-react-native/icons/server';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState, type ReactNode } from 'react';
+
+import { Dialog } from '../../../components/Dialog';
+import { Toggle } from '../../../components/form/Toggle';
+import { cancelPro, restorePro } from '../../../components/proActions';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import type { UserData } from '../../../domain/userData';
+import { dateText, joined } from '../../../services/format';
+import { openLink, STORE_SUBSCRIPTIONS_URL } from '../../../services/links';
+import { t } from '../../../services/strings';
+import { setConsent } from '../../../store/advisor';
+import { useData } from '../../../store/data';
+import { selectProStatus } from '../../../store/pro';
+
+/** Undefined without a running subscription. */
+const selectPlan = (data: UserData): string | undefined => {
+  const { trial, expiresAt } = data.entitlement ?? {};
+  if (!expiresAt || selectProStatus(data) === 'ended') return undefined;
+  return t(trial ? 'pro.trialUntil' : 'pro.proUntil', {
+    date: dateText(expiresAt.slice(0, 10), 'fullDate'),
+  });
+};
+
+export const ProSection = (): ReactNode => {
+  const navigation = useNavigation();
+  const plan = useData(selectPlan);
+  const consent = useData((data) => data.settings.advisorConsent);
+  const address = useData((data) => data.device.backendAddress);
+  const [managing, setManaging] = useState(false);
+  const standing = plan ?? t('pro.notSubscribed');
+
+  const storePage = { label: t('pro.storePage'), onPress: () => openLink(STORE_SUBSCRIPTIONS_URL) };
+  const cancel = (): void => {
+    setManaging(false);
+    cancelPro();
+  };
+
+  return (
+    <Section title={t('settings.pro')}>
+      <Row
+        icon={CreditCard}
+        label={t('settings.manage')}
+        detail={standing}
+        onPress={() => setManaging(true)}
+      />
+      <Row icon={RefreshCw} label={t('settings.restorePurchases')} onPress={restorePro} />
+      <Row
+        icon={ShieldCheck}
+        label={t('settings.consent')}
+        detail={t(consent ? 'settings.consentOn' : 'settings.consentOff')}
+      >
+        <Toggle
+          label={t('settings.consent')}
+          value={consent}
+          onChange={(on) => (on ? navigation.navigate('Consent', {}) : setConsent(false))}
+        />
+      </Row>
+      <Row
+        icon={Server}
+        label={t('backend.title')}
+        detail={address || t('backend.builtIn')}
+        onPress={() => navigation.navigate('Backend')}
+      />
+      {managing && (
+        <Dialog
+          title={standing}
+          body={joined([t('pro.sandbox'), plan && t('pro.cancelNote')], ' ')}
+          dismiss={{ label: t('app.close'), onPress: () => setManaging(false) }}
+          actions={
+            plan
+              ? [storePage, { label: t('pro.cancel'), destructive: true, onPress: cancel }]
+              : [storePage]
+          }
+        />
+      )}
+    </Section>
+  );
+};

@@ -1,0 +1,50 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Bell from 'lucide-react-native/icons/bell';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { Toggle } from '../../../components/form/Toggle';
+import { Row } from '../../../components/Row';
+import { Section } from '../../../components/Section';
+import { t } from '../../../services/strings';
+import { hasExactAlarmSetting, openExactAlarmSettings } from '../../../services/systemSettings';
+import { changeSettings, useData } from '../../../store/data';
+import {
+  requestPermission,
+  showNotificationSettings,
+  usePermission,
+} from '../../../store/permission';
+
+export const ReminderSection = (): ReactNode => {
+  const status = usePermission((permission) => permission.status ?? 'undetermined');
+  const hideNames = useData((data) => data.settings.hideNames);
+  return (
+    <Section
+      title={t('settings.reminders')}
+      note={Platform.select({ web: t('settings.browserNote') })}
+    >
+      <Row
+        icon={Bell}
+        label={t('settings.notifications')}
+        detail={t(`settings.permission.${status}`)}
+        onPress={status === 'undetermined' ? requestPermission : showNotificationSettings}
+      />
+      {hasExactAlarmSetting() && (
+        <Row
+          icon={AlarmClock}
+          label={t('settings.exactAlarms')}
+          detail={t('settings.exactAlarmsHint')}
+          onPress={openExactAlarmSettings}
+        />
+      )}
+      <Row icon={EyeOff} label={t('settings.hideNames')}>
+        <Toggle
+          label={t('settings.hideNames')}
+          value={hideNames}
+          onChange={(on) => changeSettings({ hideNames: on })}
+        />
+      </Row>
+    </Section>
+  );
+};

@@ -1,0 +1,40 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { StackCard } from './components/StackCard';
+import { AddItemPill } from '../../components/AddItemPill';
+import { NoItems } from '../../components/NoItems';
+import { Page, PageTitle } from '../../components/Page';
+import { SlotHeading } from '../../components/SlotHeading';
+import { byName, SLOTS } from '../../domain/item';
+import { timeOfSlot } from '../../domain/slotTimes';
+import { useTabScroll } from '../../hooks/useTabScroll';
+import { timeText } from '../../services/format';
+import { t } from '../../services/strings';
+import { useData } from '../../store/data';
+
+export const StackScreen = (): ReactNode => {
+  const scrollRef = useTabScroll();
+  const items = [...useData((data) => data.items).values()].sort(byName);
+  const slotTimes = useData((data) => data.settings.slotTimes);
+  const groups = SLOTS.map((slot) => ({
+    slot,
+    members: items.filter((item) => item.slots.includes(slot)),
+  })).filter(({ members }) => members.length > 0);
+
+  return (
+    <Page
+      scrollRef={scrollRef}
+      header={<PageTitle title={t('tabs.Stack')}>{items.length > 0 && <AddItemPill />}</PageTitle>}
+    >
+      {items.length === 0 && <NoItems screen="stack" />}
+      {groups.map(({ slot, members }) => (
+        <Fragment key={slot}>
+          <SlotHeading slot={slot} detail={timeText(timeOfSlot(slotTimes, slot))} />
+          {members.map((item) => (
+            <StackCard key={item.id} item={item} />
+          ))}
+        </Fragment>
+      ))}
+    </Page>
+  );
+};

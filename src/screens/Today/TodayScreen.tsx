@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PauseHint } from './components/PauseHint';
+import { ProgressHeader } from './components/ProgressHeader';
+import { SlotSection } from './components/SlotSection';
+import { TodayBanners } from './components/TodayBanners';
+import { YesterdayCard } from './components/YesterdayCard';
+import { useCurrentSlotInView } from './useCurrentSlotInView';
+import { AddItemPill } from '../../components/AddItemPill';
+import { NoItems } from '../../components/NoItems';
+import { Page, PageTitle } from '../../components/Page';
+import { SLOTS } from '../../domain/item';
+import { dateText } from '../../services/format';
+import { useData } from '../../store/data';
+import { selectDoses } from '../../store/dayDoses';
+import { useNow } from '../../store/now';
+
+export const TodayScreen = (): ReactNode => {
+  const today = useNow((now) => now.today);
+  const visit = useNow((now) => now.visit);
+  const isEmpty = useData((data) => data.items.size + selectDoses(data, today).length === 0);
+  const { onSlotLayout, ...scrolling } = useCurrentSlotInView();
+
+  return (
+    <Page
+      {...scrolling}
+      header={
+        <>
+          <PageTitle title={dateText(today, 'day')} quiet>
+            {!isEmpty && <AddItemPill />}
+          </PageTitle>
+          <ProgressHeader />
+        </>
+      }
+    >
+      <TodayBanners />
+      <YesterdayCard key={visit} today={today} />
+      {isEmpty ? (
+        <NoItems screen="today" />
+      ) : (
+        SLOTS.map((slot) => (
+          <View
+            key={`${slot} ${visit}`}
+            testID={`slot-${slot}`}
+            onLayout={(event) => onSlotLayout(slot, event)}
+          >
+            <SlotSection date={today} slot={slot} />
+          </View>
+        ))
+      )}
+      <PauseHint />
+    </Page>
+  );
+};

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SlotStatus } from './SlotStatus';
+import { DoseCard } from '../../../components/dose/DoseCard';
+import type { LocalDate } from '../../../domain/dates';
+import { isPending } from '../../../domain/doses';
+import type { Slot } from '../../../domain/item';
+import { useDoseKeys } from '../../../hooks/useDoseKeys';
+import { useData } from '../../../store/data';
+import { selectDoses } from '../../../store/dayDoses';
+import { useNow } from '../../../store/now';
+import { themed } from '../../../theme/theme';
+
+/** A day with fewer doses fits the screen, so folding would hide them for nothing. */
+const FOLD_FROM_DOSES = 7;
+
+type Props = { date: LocalDate; slot: Slot };
+
+const isOverAndDone = ({ date, slot }: Props): boolean => {
+  const doses = selectDoses(useData.getState(), date);
+  return (
+    doses.length >= FOLD_FROM_DOSES &&
+    useNow.getState().phases[slot] === 'passed' &&
+    !doses.some((dose) => dose.slot === slot && isPending(dose))
+  );
+};
+
+/** One slot of today. It folds only as a visit begins, never under the finger. */
+export const SlotSection = ({ date, slot }: Props): ReactNode => {
+  const styles = useStyles();
+  const keys = useDoseKeys(date, slot);
+  const [folded, setFolded] = useState(() => isOverAndDone({ date, slot }));
+  // An edit, or an undo in Day detail, can reopen a slot. An open dose is never hidden.
+  const hasReopened = useData(() => folded && !isOverAndDone({ date, slot }));
+  if (hasReopened) setFolded(false);
+
+  return (
+    <>
+      <SlotStatus date={date} slot={slot} onUnfold={folded ? () => setFolded(false) : undefined} />
+      {!folded && (
+        <View style={styles.cards}>
+          {keys.map((key) => (
+            <DoseCard key={key} date={date} doseKey={key} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+};
+
+const useStyles = themed(({ space }) => ({ cards: { gap: space.sm } }));

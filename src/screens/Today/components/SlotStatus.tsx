@@ -1,0 +1,113 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/shallow';
+
+import { Icon } from '../../../components/Icon';
+import { showNotice } from '../../../components/notices';
+import { SlotHeading } from '../../../components/SlotHeading';
+import { Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import type { LocalDate } from '../../../domain/dates';
+import { isPending } from '../../../domain/doses';
+import type { Slot } from '../../../domain/item';
+import { timeOfSlot } from '../../../domain/slotTimes';
+import { joined, timeText } from '../../../services/format';
+import { tapHaptic } from '../../../services/haptics';
+import { t } from '../../../services/strings';
+import { useData } from '../../../store/data';
+import { selectDoses } from '../../../store/dayDoses';
+import { logDoses } from '../../../store/doseActions';
+import { useNow } from '../../../store/now';
+import { themed } from '../../../theme/theme';
+
+type Props = { date: LocalDate; slot: Slot; onUnfold: (() => void) | undefined };
+
+/** A slot's heading on Today: its time, how it stands, and "Take all". */
+export const SlotStatus = ({ date, slot, onUnfold }: Props): ReactNode => {
+  const styles = useStyles();
+  const phase = useNow((now) => now.phases[slot]);
+  const time = useData((data) => timeText(timeOfSlot(data.settings.slotTimes, slot)));
+  const { pending, taken, skipped } = useData(
+    useShallow((data) => {
+      const counts = { pending: 0, taken: 0, skipped: 0 };
+      for (const dose of selectDoses(data, date)) {
+        if (dose.slot === slot) counts[dose.mark?.status ?? 'pending']++;
+      }
+      return counts;
+    }),
+  );
+  const name = t(`slots.${slot}`);
+  const isEmpty = pending + taken + skipped === 0;
+  const isDue = pending > 0 && phase !== 'ahead';
+  const standing = isDue && t(phase === 'current' ? 'today.dueNow' : 'today.stillOpen');
+
+  const takeAll = (): void => {
+    const undo = logDoses(date, (dose) => dose.slot === slot && isPending(dose), 'taken');
+    if (!undo) return;
+    tapHaptic();
+    showNotice(t('today.tookAll', { count: pending }), { label: t('app.undo'), onPress: undo });
+  };
+
+  const trailing = (): ReactNode => {
+    if (pending > 1) {
+      return (
+        <Touch
+          aria-label={t('today.takeAllIn', { slot: name })}
+          onPress={takeAll}
+          style={styles.action}
+        >
+          <Text variant="captionStrong" tone="leaf">
+            {t('today.takeAll')}
+          </Text>
+        </Touch>
+      );
+    }
+    if (pending > 0) return null;
+    const tally = joined(
+      [
+        taken > 0 && t('today.foldedTaken', { count: taken }),
+        skipped > 0 && t('today.foldedSkipped', { count: skipped }),
+      ],
+      ', ',
+    );
+    const words = (
+      <Text variant="caption" tone="inkSoft">
+        {isEmpty ? t('today.nothingInSlot') : onUnfold || taken === 0 ? tally : t('today.allDone')}
+      </Text>
+    );
+    return onUnfold && !isEmpty ? (
+      <Touch
+        aria-label={`${name}, ${tally}`}
+        aria-expanded={false}
+        onPress={onUnfold}
+        style={styles.action}
+      >
+        {words}
+        <Icon of={ChevronDown} />
+      </Touch>
+    ) : (
+      words
+    );
+  };
+
+  return (
+    <SlotHeading
+      slot={slot}
+      detail={joined([time, standing])}
+      look={isEmpty ? 'quiet' : phase === 'current' ? 'current' : undefined}
+    >
+      {trailing()}
+    </SlotHeading>
+  );
+};
+
+const useStyles = themed(({ size, space, radius }) => ({
+  action: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: radius.tile,
+  },
+}));

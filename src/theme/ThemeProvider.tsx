@@ -1,0 +1,58 @@
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import { useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  configureFonts,
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider as PaperThemeProvider,
+  type MD3Theme,
+} from 'react-native-paper';
+
+import { fonts } from './scale';
+import { useTextScale } from './textScale';
+import { makeTheme, ThemeContext, type Theme } from './theme';
+
+const NARROW_BELOW = 360;
+
+const forPaper = ({ dark, colors }: Theme): MD3Theme => {
+  const base = dark ? MD3DarkTheme : MD3LightTheme;
+  return {
+    ...base,
+    fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal' } }),
+    colors: {
+      ...base.colors,
+      primary: colors.leaf,
+      onPrimary: colors.onLeaf,
+      secondaryContainer: colors.leafWash,
+      onSecondaryContainer: colors.leaf,
+      surface: colors.card,
+      onSurface: colors.ink,
+      onSurfaceVariant: colors.inkSoft,
+      outline: colors.muted,
+      error: colors.red,
+      backdrop: colors.scrim,
+      elevation: { ...base.colors.elevation, level3: colors.card },
+    },
+  };
+};
+
+/** One theme, which follows the system, for our components and Paper. */
+export const ThemeProvider = ({ children }: PropsWithChildren): ReactNode => {
+  const dark = useColorScheme() === 'dark';
+  const textScale = useTextScale();
+  const narrow = useWindowDimensions().width < NARROW_BELOW;
+  const themes = useMemo(() => {
+    const own = makeTheme(dark, textScale, narrow);
+    return { own, paper: forPaper(own) };
+  }, [dark, textScale, narrow]);
+
+  return (
+    <ThemeContext value={themes.own}>
+      <PaperThemeProvider theme={themes.paper}>
+        <StatusBar style="auto" />
+        {children}
+      </PaperThemeProvider>
+    </ThemeContext>
+  );
+};
