@@ -1,0 +1,82 @@
+import OpenAI, { APIError } from 'openai';
+import * as v from 'valibot';
+
+import { ReviewReplySchema } from '../../src/contract/advisor';
+import { DAY_MS } from '../../src/domain/dates';
+import type { Config } from '../config';
+import { createQuota } from '../quota';
+import { refuse } from '../refuse';
+import type { Advisor } from './Advisor';
+import { REPLY_JSON_SCHEMA, SYSTEM_PROMPT } from './prompt';
+
+const CompletionSchema = v.object({
+  choices: v.looseTuple([
+    v.object({
+      finish_reason: v.nullish(v.string()),
+      message: v.object({ content: v.nullish(v.string()), refusal: v.nullish(v.string()) }),
+    }),
+  ]),
+});
+
+const ContentSchema = v.pipe(v.string(), v.parseJson(), ReviewReplySchema);
+
+/** Never the model's own status: the app would read a 402 or 403 as a lapsed subscription. */
+const failureOf = (error: unknown, timedOut: boolean): Error => {
+  if (timedOut) return refuse(504, 'The model did not answer in time.');
+  const status: unknown = error instanceof APIError ? error.status : undefined;
+  if (status === 429) return refuse(429, 'The model is busy.');
+  return refuse(
+    502,
+    status ? `The model's server answered ${status}.` : 'The model could not be reached.',
+  );
+};
+
+/** Relays to any server that speaks the chat-completions protocol. */
+export const createRelay = (url: string, model: string, config: Config): Advisor => {
+  const { MODEL_KEY, MODEL_CALLS_PER_DAY, MODEL_TIMEOUT_MS } = config;
+  const mayCall = createQuota(MODEL_CALLS_PER_DAY, DAY_MS);
+  // Each option is given, so that none is taken from OPENAI_* variables meant for something else.
+  const client = new OpenAI({
+    baseURL: url.replace(/\/(chat\/completions\/?)?$/, ''),
+    apiKey: MODEL_KEY ?? 'none',
+    defaultHeaders: MODEL_KEY ? {} : { Authorization: null },
+    organization: null,
+    project: null,
+    logLevel: 'off',
+    maxRetries: 0,
+  });
+
+  return async (request, hungUp) => {
+    if (!mayCall()) throw refuse(429, `Today's ${MODEL_CALLS_PER_DAY} model calls are used up.`);
+    // Unlike the client's own timeout, this also covers a body that stalls.
+    const deadline = AbortSignal.timeout(MODEL_TIMEOUT_MS);
+    const answer = await client.chat.completions
+      .create(
+        {
+          model,
+          messages: [
+            { role: 'system', content: SYSTEM_PROMPT },
+            { role: 'user', content: JSON.stringify(request) },
+          ],
+          response_format: {
+            type: 'json_schema',
+            json_schema: { name: 'advisor_reply', strict: true, schema: REPLY_JSON_SCHEMA },
+          },
+        },
+        { signal: AbortSignal.any([hungUp, deadline]) },
+      )
+      .catch((error: unknown) => {
+        throw failureOf(error, deadline.aborted);
+      });
+
+    const completion = v.safeParse(CompletionSchema, answer);
+    if (!completion.success) throw refuse(502, "The model's answer is not a chat completion.");
+    const [{ message, finish_reason: finish }] = completion.output.choices;
+    if (message.refusal || finish === 'content_filter')
+      throw refuse(422, 'The model refused to answer.');
+    if (finish === 'length') throw refuse(502, "The model's reply was cut off.");
+    const reply = v.safeParse(ContentSchema, message.content);
+    if (!reply.success) throw refuse(502, "The model's reply is not the JSON that was asked for.");
+    return reply.output;
+  };
+};

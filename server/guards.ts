@@ -1,0 +1,48 @@
+import { getConnInfo } from '@hono/node-server/conninfo';
+import type { MiddlewareHandler } from 'hono';
+import { timingSafeEqual } from 'hono/utils/buffer';
+
+import { isLoopback, type Config } from './config';
+import { createQuota } from './quota';
+import { refuse } from './refuse';
+import { MINUTE_MS } from '../src/domain/time';
+
+/** Lets through the app's own pages, and phones, which send no Origin. */
+export const ownOriginsOnly =
+  ({ HOST, ALLOWED_ORIGINS }: Config): MiddlewareHandler =>
+  async (context, next) => {
+    const url = new URL(context.req.url);
+    // Another site can point its own name at 127.0.0.1, and would then pass for the same origin.
+    const isOwnName =
+      isLoopback(url.hostname) ||
+      ALLOWED_ORIGINS.some((origin) => new URL(origin).host === url.host);
+    if (isLoopback(HOST) && !isOwnName)
+      throw refuse(421, 'This host name is not in ALLOWED_ORIGINS.');
+
+    const origin = context.req.header('Origin');
+    if (origin && origin !== url.origin && !ALLOWED_ORIGINS.includes(origin)) {
+      throw refuse(403, 'This origin is not in ALLOWED_ORIGINS.');
+    }
+    await next();
+  };
+
+export const rateLimit = ({ REQUESTS_PER_MINUTE }: Config): MiddlewareHandler => {
+  const admit = createQuota(REQUESTS_PER_MINUTE, MINUTE_MS);
+  return async (context, next) => {
+    if (!admit(getConnInfo(context).remote.address)) {
+      context.header('Retry-After', '60');
+      throw refuse(429, `More than ${REQUESTS_PER_MINUTE} requests in a minute.`);
+    }
+    await next();
+  };
+};
+
+export const accessKey =
+  ({ ACCESS_KEY }: Config): MiddlewareHandler =>
+  async (context, next) => {
+    const given = context.req.header('Authorization') ?? '';
+    if (ACCESS_KEY && !(await timingSafeEqual(given, `Bearer ${ACCESS_KEY}`))) {
+      throw refuse(401, 'The access key is missing or wrong.');
+    }
+    await next();
+  };
