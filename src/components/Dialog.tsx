@@ -36,12 +36,12 @@ export const Dialog = ({ title, body, dismiss, actions = [], children }: Props):
           </Text>
           {body && <Text tone="inkSoft">{body}</Text>}
           {children}
+        </ScrollView>
           <View style={styles.actions}>
             {[dismiss, ...actions].map(
               (action) => action && <Button key={action.label} mode="text" {...action} />,
             )}
           </View>
-        </ScrollView>
       </PaperDialog>
     </Modal>
   );
@@ -57,11 +57,12 @@ const useStyles = themed(({ radius, size, space }) => ({
     borderRadius: radius.panel,
   },
   scroll: { marginTop: 0 },
-  content: { gap: space.md, padding: space.xl, paddingBottom: space.md },
+  content: { gap: space.md, padding: space.xl, paddingBottom: 0 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: space.xs,
+    padding: space.md,
   },
 }));

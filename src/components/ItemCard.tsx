@@ -43,12 +43,12 @@ export const ItemCard = (props: Props): ReactNode => {
         <View style={styles.texts}>
           <Text variant="strong">{name}</Text>
           {largeText && amountPart}
-          <Text variant="caption" tone={detailTone ?? 'inkSoft'} numberOfLines={lines}>
+          <Text variant="caption" tone={detailTone ?? 'inkSoft'} numberOfLines={lines} style={largeText && steady && styles.underControls}>
             {!largeText && amountPart}
             {!largeText && amountPart && detail ? ` · ${detail}` : detail || '\u00a0'}
           </Text>
         </View>
-        {children}
+        {children && <View style={styles.trailing}>{children}</View>}
       </Touch>
       <View style={[styles.beside, children ? styles.beforeTrailing : null]}>{beside}</View>
     </View>
@@ -56,11 +56,11 @@ export const ItemCard = (props: Props): ReactNode => {
 };
 
 const useStyles = themed(({ colors, radius, size, space, largeText, narrow }) => ({
-  frame: { justifyContent: 'center' },
+  frame: { justifyContent: largeText ? 'flex-start' : 'center' },
   card: {
     minHeight: size.touch + space.xl,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: largeText ? 'flex-start' : 'center',
     padding: space.md,
     paddingVertical: space.sm + space.xxs,
     borderRadius: radius.card,
@@ -72,6 +72,9 @@ const useStyles = themed(({ colors, radius, size, space, largeText, narrow }) =>
     marginLeft: largeText || narrow ? space.xs : space.md,
     marginRight: size.touch,
   },
-  beside: { position: 'absolute', right: space.sm },
+  // With large text the controls sit at the top, and the last line runs under them.
+  underControls: { marginRight: -size.touch - size.check },
+  trailing: { marginTop: largeText ? space.xxs : 0 },
+  beside: { position: 'absolute', right: space.sm, marginTop: largeText ? space.xs + space.xxs : 0 },
   beforeTrailing: { right: space.md + size.check + space.xxs },
 }));

@@ -43,6 +43,8 @@ const useStyles = themed(({ size, space, largeText }) => ({
     alignItems: 'center',
     columnGap: space.sm,
     paddingHorizontal: space.xs,
+    // Its own height already keeps it clear of the first card.
+    marginBottom: -space.sm,
   },
   name: { flexShrink: 0 },
   detail: largeText ? { width: '100%' } : { flex: 1 },

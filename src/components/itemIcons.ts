@@ -1,6 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Candy from 'lucide-react-native/icons/candy';
-import Citrus from 'lucide-react-native/icons/citrus';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Gem from 'lucide-react-native/icons/gem';
@@ -25,7 +24,7 @@ export const SLOT_ICONS: Record<Slot, LucideIcon> = {
 };
 
 const KIND_ICONS: Record<Kind, LucideIcon> = {
-  vitamin: Citrus,
+  vitamin: Pill,
   mineral: Gem,
   supplement: Leaf,
   medication: PillBottle,

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const space = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 32 } as const;
 
 export const radius = { tile: 12, card: 16, panel: 24, pill: 999 } as const;
@@ -15,10 +17,13 @@ export const size = {
   column: 520,
 } as const;
 
+// Figtree is Latin only. A phone falls back to its own font; a browser would pick a serif.
+const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
 export const fonts = {
-  regular: 'Figtree_400Regular',
-  semibold: 'Figtree_600SemiBold',
-  bold: 'Figtree_700Bold',
+  regular: `Figtree_400Regular${FALLBACK}`,
+  semibold: `Figtree_600SemiBold${FALLBACK}`,
+  bold: `Figtree_700Bold${FALLBACK}`,
 } as const;
 
 /** Font, size and line height. */

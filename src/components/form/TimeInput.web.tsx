@@ -20,7 +20,13 @@ export const TimeInput = ({ label, value, onChange }: TimeInputProps): ReactNode
         onChange(target.value);
       }}
       onBlur={() => setTyped(undefined)}
-      style={{ ...look, borderStyle: 'solid', boxSizing: 'border-box', paddingInline: space.sm }}
+      style={{
+        ...look,
+        borderStyle: 'solid',
+        boxSizing: 'border-box',
+        minWidth: '8em',
+        paddingInline: space.sm,
+      }}
     />
   );
 };

@@ -15,6 +15,7 @@ import { useTabScroll } from '../../hooks/useTabScroll';
 import { t } from '../../services/strings';
 import { useData } from '../../store/data';
 import { checkPro, selectProStatus } from '../../store/pro';
+import { useTheme } from '../../theme/theme';
 
 /** Formatting all 200 messages at once would make the tab slow to open. */
 const SHOWN = { atFirst: 6, more: 30 };
@@ -22,6 +23,7 @@ const SHOWN = { atFirst: 6, more: 30 };
 export const AdvisorScreen = (): ReactNode => {
   const navigation = useNavigation();
   const scrollRef = useTabScroll();
+  const { largeText } = useTheme();
   const isFocused = useIsFocused();
   const thread = useData((data) => data.thread);
   const status = useData(selectProStatus);
@@ -48,7 +50,7 @@ export const AdvisorScreen = (): ReactNode => {
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Page
         scrollRef={scrollRef}
-        headerScrolls={false}
+        headerScrolls={largeText}
         onContentSizeChange={() => {
           if (newest && followsEnd.current) scrollRef.current?.scrollToEnd({ animated: false });
         }}

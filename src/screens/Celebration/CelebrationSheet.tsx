@@ -24,6 +24,8 @@ import { themed, useTheme } from '../../theme/theme';
 const MEDAL_SIZE = { narrow: 170, wide: 220 };
 const ARRIVE = pop(0.2, 1.12, motion.sweep * 1.5, motion.quick);
 
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 /** A true figure from the run that reached the milestone. */
 const figureFor = (milestone: Milestone): string => {
   const { today } = useNow.getState();
@@ -32,8 +34,8 @@ const figureFor = (milestone: Milestone): string => {
   const isRecent = run.to === today && milestone < 365;
   return t(run.to === today ? 'milestones.since' : 'milestones.between', {
     count: run.taken,
-    from: dateText(run.from, isRecent ? 'dayAndMonth' : 'fullDate'),
-    to: dateText(run.to, 'fullDate'),
+    from: unbroken(dateText(run.from, isRecent ? 'dayAndMonth' : 'fullDate')),
+    to: unbroken(dateText(run.to, 'fullDate')),
   });
 };
 

@@ -3,7 +3,6 @@ import Link from 'lucide-react-native/icons/link';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
@@ -18,7 +17,6 @@ import { themed } from '../../theme/theme';
 
 export const WelcomeScreen = (): ReactNode => {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   return (
     <Page
       headerScrolls
@@ -33,15 +31,6 @@ export const WelcomeScreen = (): ReactNode => {
           </Text>
         </View>
       }
-      footer={
-        <View style={styles.footer}>
-          <Button
-            label={t('disclaimer.accept')}
-            onPress={() => changeSettings({ disclaimerAccepted: true })}
-            style={{ marginBottom: bottom }}
-          />
-        </View>
-      }
     >
       <Section>
         <Row icon={HeartPulse} label={t('disclaimer.title')} detail={t('disclaimer.body')} />
@@ -53,11 +42,13 @@ export const WelcomeScreen = (): ReactNode => {
           detail={t('disclaimer.privateBody')}
         />
       </Section>
+      {/* After the disclaimer, and never pinned above it unread. */}
+      <Button label={t('disclaimer.accept')} onPress={() => changeSettings({ disclaimerAccepted: true })} style={styles.accept} />
     </Page>
   );
 };
 
-const useStyles = themed(({ colors, space, narrow }) => ({
+const useStyles = themed(({ space, narrow }) => ({
   hero: { alignItems: 'center', gap: space.md, paddingVertical: narrow ? space.md : space.xxl * 2 },
-  footer: { padding: space.lg, backgroundColor: colors.panel },
+  accept: { marginTop: 'auto' },
 }));

@@ -10,12 +10,13 @@ import { ADVISOR_LIMITS } from '../../../domain/advisor';
 import { t } from '../../../services/strings';
 import { selectIsWaiting } from '../../../store/advisor';
 import { changeDevice, useData } from '../../../store/data';
-import { themed } from '../../../theme/theme';
+import { themed, useTheme } from '../../../theme/theme';
 import { useAsk } from '../useAsk';
 
 /** "Review my stack", the quick prompts, and the question being written. */
 export const Composer = (): ReactNode => {
   const styles = useStyles();
+  const { largeText, narrow } = useTheme();
   const ask = useAsk();
   const draft = useData((data) => data.device.draft);
   const isWaiting = useData(selectIsWaiting);
@@ -38,16 +39,20 @@ export const Composer = (): ReactNode => {
       {label}
     </Chip>
   );
-  const chipRow = (chips: ReactNode): ReactNode => (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.chips}
-    >
-      {chips}
-    </ScrollView>
-  );
+  // Where room is short, chips scroll sideways so that the thread stays in view.
+  const chipRow = (chips: ReactNode): ReactNode =>
+    !largeText && !narrow ? (
+      <View style={[styles.chips, styles.wrapped]}>{chips}</View>
+    ) : (
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {chips}
+      </ScrollView>
+    );
 
   return (
     <View style={styles.composer}>
@@ -98,6 +103,7 @@ export const Composer = (): ReactNode => {
 const useStyles = themed(({ colors, font, radius, size, space }) => ({
   composer: { gap: space.sm, paddingVertical: space.sm, backgroundColor: colors.panel },
   chips: { gap: space.sm, paddingHorizontal: space.lg },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: { borderRadius: radius.panel },
   chipText: { ...font('captionStrong'), marginVertical: space.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },

@@ -7,7 +7,7 @@ import { CONFETTI } from '../../../theme/palettes';
 import { motion, size, space } from '../../../theme/scale';
 
 const PIECES = { least: 22, perRank: 5 };
-const HALF_HEIGHT = 78;
+const HALF_HEIGHT = 84;
 const CLEAR_OF_MEDAL = 88;
 
 /** Multiples of irrational numbers scatter evenly, and the same way every time. */
@@ -19,8 +19,8 @@ const Burst = ({ rank }: { rank: number }): ReactNode => {
 
   const pieces = Array.from({ length: PIECES.least + rank * PIECES.perRank }, (_, index) => {
     const side = index % 2 ? 1 : -1;
-    const x = side * (CLEAR_OF_MEDAL + scatter(index, 0.7549) * (reach - CLEAR_OF_MEDAL));
-    const y = (scatter(index, 0.5698) * 2 - 1) * HALF_HEIGHT;
+    const x = side * (CLEAR_OF_MEDAL + scatter(index, 0.809) * (reach - CLEAR_OF_MEDAL));
+    const y = (scatter(index, 0.3661) * 2 - 1) * HALF_HEIGHT;
     const turn = side * scatter(index, Math.SQRT2) * 720;
     const at = (along: number, lift: number): Pick<ViewStyle, 'transform'> => ({
       transform: [

@@ -28,6 +28,7 @@ const useStyles = themed(({ space, largeText }) => ({
     flexDirection: largeText ? 'column' : 'row',
     alignItems: largeText ? 'stretch' : 'center',
     gap: space.sm,
-    marginBottom: space.xs,
+    marginTop: space.xs,
+    marginBottom: space.sm,
   },
 }));

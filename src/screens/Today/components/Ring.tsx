@@ -71,7 +71,7 @@ export const Ring = ({ completing }: { completing: boolean }): ReactNode => {
           <LinearGradient colors={[colors.page, colors.leafWash]} style={styles.face} />
         </Animated.View>
       )}
-      <Svg viewBox="0 0 100 100" style={StyleSheet.absoluteFill} aria-hidden>
+      <Svg viewBox="-1 -1 102 102" style={StyleSheet.absoluteFill} aria-hidden>
         <Defs>
           <SvgGradient id="ring" x1={0.5} y1={0} x2={0.5} y2={1}>
             <Stop offset={0} stopColor={colors.glowDeep} />

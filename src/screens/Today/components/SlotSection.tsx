@@ -36,17 +36,11 @@ export const SlotSection = ({ date, slot }: Props): ReactNode => {
   if (hasReopened) setFolded(false);
 
   return (
-    <>
+    <View style={styles.section}>
       <SlotStatus date={date} slot={slot} onUnfold={folded ? () => setFolded(false) : undefined} />
-      {!folded && (
-        <View style={styles.cards}>
-          {keys.map((key) => (
-            <DoseCard key={key} date={date} doseKey={key} />
-          ))}
-        </View>
-      )}
-    </>
+      {!folded && keys.map((key) => <DoseCard key={key} date={date} doseKey={key} />)}
+    </View>
   );
 };
 
-const useStyles = themed(({ space }) => ({ cards: { gap: space.sm } }));
+const useStyles = themed(({ space }) => ({ section: { gap: space.sm } }));

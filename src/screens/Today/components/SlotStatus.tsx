@@ -18,13 +18,14 @@ import { useData } from '../../../store/data';
 import { selectDoses } from '../../../store/dayDoses';
 import { logDoses } from '../../../store/doseActions';
 import { useNow } from '../../../store/now';
-import { themed } from '../../../theme/theme';
+import { themed, useTheme } from '../../../theme/theme';
 
 type Props = { date: LocalDate; slot: Slot; onUnfold: (() => void) | undefined };
 
 /** A slot's heading on Today: its time, how it stands, and "Take all". */
 export const SlotStatus = ({ date, slot, onUnfold }: Props): ReactNode => {
   const styles = useStyles();
+  const { narrow } = useTheme();
   const phase = useNow((now) => now.phases[slot]);
   const time = useData((data) => timeText(timeOfSlot(data.settings.slotTimes, slot)));
   const { pending, taken, skipped } = useData(
@@ -40,6 +41,8 @@ export const SlotStatus = ({ date, slot, onUnfold }: Props): ReactNode => {
   const isEmpty = pending + taken + skipped === 0;
   const isDue = pending > 0 && phase !== 'ahead';
   const standing = isDue && t(phase === 'current' ? 'today.dueNow' : 'today.stillOpen');
+
+  const tallyNeedsRoom = narrow && onUnfold && taken > 0 && skipped > 0;
 
   const takeAll = (): void => {
     const undo = logDoses(date, (dose) => dose.slot === slot && isPending(dose), 'taken');
@@ -93,8 +96,8 @@ export const SlotStatus = ({ date, slot, onUnfold }: Props): ReactNode => {
   return (
     <SlotHeading
       slot={slot}
-      detail={joined([time, standing])}
-      look={isEmpty ? 'quiet' : phase === 'current' ? 'current' : undefined}
+      detail={tallyNeedsRoom ? '' : joined([time, standing])}
+      look={phase === 'current' ? 'current' : isEmpty ? 'quiet' : undefined}
     >
       {trailing()}
     </SlotHeading>

@@ -11,7 +11,7 @@ import { useData } from '../../../store/data';
 import { useProgress } from '../../../store/progress';
 import { FADE_IN, playOnce } from '../../../theme/animations';
 import { motion, size, space, TYPE } from '../../../theme/scale';
-import { themed } from '../../../theme/theme';
+import { themed, useTheme } from '../../../theme/theme';
 
 const roll = (from: number, to: number): ReturnType<typeof playOnce> =>
   playOnce(
@@ -22,12 +22,13 @@ const roll = (from: number, to: number): ReturnType<typeof playOnce> =>
     motion.draw,
     motion.draw,
   );
-const ROLL_IN = roll(space.xl, 0);
-const ROLL_OUT = roll(0, -space.xl);
+const ROLL_IN = roll(space.xxl, 0);
+const ROLL_OUT = roll(0, -space.xxl);
 
 /** The streak's number, which rolls up as the day completes, and one true sentence about it. */
 export const StreakCount = ({ completing }: { completing: boolean }): ReactNode => {
   const styles = useStyles();
+  const { narrow, largeText } = useTheme();
   const reduceMotion = useReducedMotion();
   const hasItems = useData((data) => data.items.size > 0);
   const current = useProgress(({ streak }) => streak.current);
@@ -42,7 +43,7 @@ export const StreakCount = ({ completing }: { completing: boolean }): ReactNode 
         <View style={styles.icon}>
           <Icon of={Link} tone="glow" size={size.iconLarge} />
         </View>
-        <View>
+        <View style={styles.number}>
           <Animated.View style={completing && (reduceMotion ? FADE_IN : ROLL_IN)}>
             <Text variant="display" testID="streak-current">
               {current}
@@ -60,7 +61,7 @@ export const StreakCount = ({ completing }: { completing: boolean }): ReactNode 
       </View>
       <Text variant="caption" tone="inkSoft" style={styles.line}>
         {t(`streak.${situation}`, { next: current + 1 })}
-        {`\u00a0· ${t('streak.best')}\u00a0`}
+        {`${narrow || largeText ? '\n' : '\u00a0· '}${t('streak.best')}\u00a0`}
         <Text variant="caption" tone="inkSoft" testID="streak-best">
           {best}
         </Text>
@@ -78,6 +79,7 @@ const useStyles = themed(({ largeText, textScale }) => ({
     columnGap: space.sm,
   },
   icon: { alignSelf: 'center' },
+  number: { overflow: 'hidden' },
   previous: { position: 'absolute', right: 0 },
   unit: { flexShrink: 1, paddingBottom: space.xs },
   // Room for the longest sentence, so that a tap which changes it moves no card.

@@ -1,0 +1,85 @@
+// Builders of export files, which is how tests and benchmarks come by a history.
+import { addDays, weekdayOf } from '../src/domain/dates';
+import { readExport } from '../src/domain/restore';
+import { NO_DATA } from '../src/domain/userData';
+import { changesBetween } from '../src/services/storage/layout';
+
+export const SLOT_TIMES = { morning: '08:00', midday: '12:30', evening: '18:00', night: '22:00' };
+
+export const item = (name, fields = {}) => {
+  const { since = '2026-03-01', ...rest } = fields;
+  return {
+    id: name.toLowerCase().replace(/\W+/g, '-'),
+    name,
+    kind: 'vitamin',
+    doseAmount: 25,
+    doseUnit: 'mcg',
+    form: null,
+    slots: ['morning'],
+    weekdays: [1, 2, 3, 4, 5, 6, 7],
+    reminder: true,
+    active: true,
+    note: '',
+    source: 'custom',
+    rxcui: null,
+    createdAt: `${since}T07:00:00+00:00`,
+    updatedAt: `${since}T07:00:00+00:00`,
+    ...rest,
+  };
+};
+
+export const log = ({ id }, date, slot = 'morning', status = 'taken') => ({
+  id: `${id}:${date}:${slot}`,
+  itemId: id,
+  date,
+  slot,
+  status,
+  at: `${date}T${SLOT_TIMES[slot].slice(0, 4)}4:00+00:00`,
+});
+
+export const datesFrom = (from, to) =>
+  from > to
+    ? []
+    : Array.from({ length: (Date.parse(to) - Date.parse(from)) / 86_400_000 + 1 }, (_, n) =>
+        addDays(from, n),
+      );
+
+/** Every scheduled dose of these items, taken. */
+export const allTaken = (items, from, to) =>
+  datesFrom(from, to).flatMap((date) => {
+    const weekday = weekdayOf(date);
+    return items
+      .filter((one) => one.weekdays.includes(weekday))
+      .flatMap((one) => one.slots.map((slot) => log(one, date, slot)));
+  });
+
+export const file = (items, logs = [], more = {}) => ({ format: 1, items, logs, ...more });
+
+/** Items that were created `days` days before `today`, and taken on each day since. */
+export const streakOf = (days, today, names = { 'Vitamin D': {} }) => {
+  const since = addDays(today, -days);
+  const items = Object.entries(names).map(([name, fields]) => item(name, { since, ...fields }));
+  return file(items, allTaken(items, since, addDays(today, -1)));
+};
+
+export const slotTimes = (changes) =>
+  Object.entries({ ...SLOT_TIMES, ...changes }).map(([slot, time]) => ({ slot, time }));
+
+export const trialFrom = (now) => ({
+  pro: true,
+  trial: true,
+  checkedAt: new Date(now).toISOString(),
+  expiresAt: new Date(Date.parse(now) + 7 * 86_400_000).toISOString(),
+});
+
+export const dataOf = (exported, now) => ({
+  ...NO_DATA,
+  ...readExport(JSON.stringify(exported), { epochMs: Date.parse(now), zone: 'UTC' }).data,
+  entitlement: exported.entitlement ?? null,
+});
+
+/** The keys and values of a device that holds this file's data. */
+export const storageOf = (exported, now) =>
+  [...changesBetween(NO_DATA, dataOf(exported, now)).set('format', '1')]
+    .filter(([, value]) => value !== null)
+    .map(([key, value]) => [`supplement-tracker/data/${key}`, value]);
