@@ -37,11 +37,11 @@ export const Dialog = ({ title, body, dismiss, actions = [], children }: Props):
           {body && <Text tone="inkSoft">{body}</Text>}
           {children}
         </ScrollView>
-          <View style={styles.actions}>
-            {[dismiss, ...actions].map(
-              (action) => action && <Button key={action.label} mode="text" {...action} />,
-            )}
-          </View>
+        <View style={styles.actions}>
+          {[dismiss, ...actions].map(
+            (action) => action && <Button key={action.label} mode="text" {...action} />,
+          )}
+        </View>
       </PaperDialog>
     </Modal>
   );

@@ -43,7 +43,12 @@ export const ItemCard = (props: Props): ReactNode => {
         <View style={styles.texts}>
           <Text variant="strong">{name}</Text>
           {largeText && amountPart}
-          <Text variant="caption" tone={detailTone ?? 'inkSoft'} numberOfLines={lines} style={largeText && steady && styles.underControls}>
+          <Text
+            variant="caption"
+            tone={detailTone ?? 'inkSoft'}
+            numberOfLines={lines}
+            style={largeText && steady && styles.underControls}
+          >
             {!largeText && amountPart}
             {!largeText && amountPart && detail ? ` · ${detail}` : detail || '\u00a0'}
           </Text>
@@ -75,6 +80,10 @@ const useStyles = themed(({ colors, radius, size, space, largeText, narrow }) =>
   // With large text the controls sit at the top, and the last line runs under them.
   underControls: { marginRight: -size.touch - size.check },
   trailing: { marginTop: largeText ? space.xxs : 0 },
-  beside: { position: 'absolute', right: space.sm, marginTop: largeText ? space.xs + space.xxs : 0 },
+  beside: {
+    position: 'absolute',
+    right: space.sm,
+    marginTop: largeText ? space.xs + space.xxs : 0,
+  },
   beforeTrailing: { right: space.md + size.check + space.xxs },
 }));

@@ -43,7 +43,11 @@ export const WelcomeScreen = (): ReactNode => {
         />
       </Section>
       {/* After the disclaimer, and never pinned above it unread. */}
-      <Button label={t('disclaimer.accept')} onPress={() => changeSettings({ disclaimerAccepted: true })} style={styles.accept} />
+      <Button
+        label={t('disclaimer.accept')}
+        onPress={() => changeSettings({ disclaimerAccepted: true })}
+        style={styles.accept}
+      />
     </Page>
   );
 };

@@ -1,0 +1,40 @@
+const ES_MODULES = [
+  '\\.pnpm',
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  'standard-navigation',
+];
+
+const onPhone = (platform, testMatch) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES.join('|')})`],
+  moduleNameMapper: {
+    '^lucide-react-native/icons/(.*)$':
+      '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
+const FLOWS = ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/notifier/*.test.ts'];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{server,src/domain,src/contract}/**/*.test.ts'],
+      transform: {
+        '\\.ts$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+      },
+    },
+    // Storage and the stores have no code for one platform, so they run once.
+    onPhone('ios', [...FLOWS, '<rootDir>/src/{services,store}/**/*.test.ts']),
+    onPhone('android', FLOWS),
+  ],
+};

@@ -1,0 +1,59 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+
+import { CARD } from './workloads';
+
+export const REQUEST = {
+  stack: [
+    {
+      name: 'Warfarin',
+      kind: 'medication',
+      doseAmount: null,
+      doseUnit: null,
+      form: null,
+      slots: ['evening'],
+      weekdays: [1],
+      active: true,
+    },
+  ],
+  profile: { goals: ['Sleep'], diet: 'vegan', routine: '', ageBand: null, sex: null },
+  question: 'What am I missing?',
+  history: [],
+};
+
+export const REPLY = { text: 'Looks fine.', cards: [CARD] };
+
+export const postReview = (url, body = REQUEST, { headers, signal } = {}) =>
+  fetch(`${url}/advisor/review`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json', 'X-Entitlement': 'sandbox-trial', ...headers },
+    body: typeof body === 'string' ? body : JSON.stringify(body),
+    signal,
+  });
+
+export const answerWith =
+  (message, finish_reason = 'stop') =>
+  (response) =>
+    response
+      .writeHead(200, { 'Content-Type': 'application/json' })
+      .end(
+        JSON.stringify({
+          choices: [{ index: 0, finish_reason, message: { role: 'assistant', ...message } }],
+        }),
+      );
+
+/** A chat-completions server on loopback. It keeps each request, and answers as it is told. */
+export const startMockModel = async (answer = answerWith({ content: JSON.stringify(REPLY) })) => {
+  const requests = [];
+  const server = createServer(async (request, response) => {
+    requests.push({ url: request.url, headers: request.headers, body: await json(request) });
+    answer(response);
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    requests,
+    env: { MODEL_URL: `http://127.0.0.1:${server.address().port}/v1`, MODEL_NAME: 'mock' },
+    close: () => server.close().closeAllConnections(),
+  };
+};

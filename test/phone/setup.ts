@@ -1,0 +1,41 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { resetDevice } from './device';
+
+jest.mock('react-native-worklets', () =>
+  jest.requireActual('react-native-worklets/lib/module/mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
+
+// What has no JavaScript of its own to run without a phone.
+jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fakeStorage'));
+jest.mock('expo-notifications', () => jest.requireActual('./fakeNotifications'));
+jest.mock('expo-crypto', () => ({
+  getRandomValues: jest.requireActual('node:crypto').randomFillSync,
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', decimalSeparator: '.' }],
+  getCalendars: () => [
+    { timeZone: globalThis.device.zone, uses24hourClock: true, firstWeekday: 2 },
+  ],
+}));
+jest.mock('react-native/Libraries/AppState/AppState', () => ({
+  __esModule: true,
+  default: {
+    currentState: 'active',
+    addEventListener: (_event, listener) => {
+      globalThis.device.appStateListeners.add(listener);
+      return { remove: () => globalThis.device.appStateListeners.delete(listener) };
+    },
+  },
+}));
+
+beforeEach(resetDevice);
+afterEach(() => jest.useRealTimers());

@@ -1,0 +1,50 @@
+import { summaryOn } from '../src/domain/days';
+import { dosesOn, markDoses } from '../src/domain/doses';
+import { dropItem, putItem } from '../src/domain/history';
+import { streakOn } from '../src/domain/streak';
+import { fromStamp } from '../src/domain/time';
+import { NO_DATA } from '../src/domain/userData';
+import { datesFrom, item } from './files';
+
+export const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
+
+/** Tells a history step by step, through the rules alone. */
+export const story = () => {
+  const told = {
+    history: NO_DATA,
+    /** Adds or edits the item of this name. */
+    put: (date, name, fields = {}) => {
+      const fresh = item(name);
+      told.history = putItem(
+        told.history,
+        { ...fresh, ...told.history.items.get(fresh.id), ...fields },
+        date,
+      );
+      return told;
+    },
+    drop: (date, name) => {
+      told.history = dropItem(told.history, item(name).id, date);
+      return told;
+    },
+    log: (date, status, choose = () => true) => {
+      const mark = status && { status, at: fromStamp(`${date}T08:04:00Z`), late: false };
+      const changes = dosesOn(told.history, date)
+        .filter(choose)
+        .map((dose) => ({ ...dose, mark }));
+      told.history = { ...told.history, logbook: markDoses(told.history.logbook, date, changes) };
+      return told;
+    },
+    take: (date, name) => told.log(date, 'taken', (dose) => dose.revision.name === name),
+    complete: (from, to = from) =>
+      datesFrom(from, to).reduce((_, date) => told.log(date, 'taken'), told),
+    list: (date) =>
+      dosesOn(told.history, date).map(
+        ({ revision, removed, slot, mark }) =>
+          `${revision.name}${removed ? ' (removed)' : ''} ${revision.doseAmount} ${slot} ${mark?.status ?? 'open'}`,
+      ),
+    day: (date, today) => summaryOn(told.history, date, today),
+    states: (from, to, today) => datesFrom(from, to).map((date) => told.day(date, today).state),
+    streak: (today) => streakOn(told.history, today),
+  };
+  return told;
+};
