@@ -70,6 +70,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's needs from its destructured first argument, even an empty one.
+  { files: ['e2e/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   {
     files: ['src/{domain,contract}/**'],
     ignores: ['**/*.test.*'],

@@ -4,10 +4,10 @@ import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { answerWith, postReview, REPLY, REQUEST, startMockModel } from '../test/mockModel';
-import { CARD } from '../test/workloads';
 import { readConfig } from './config';
 import { listen } from './listen';
+import { answerWith, postReview, REPLY, REQUEST, startMockModel } from '../test/mockModel';
+import { CARD } from '../test/workloads';
 
 const open = [];
 afterEach(() => open.splice(0).forEach((server) => server.close()));

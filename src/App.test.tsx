@@ -6,6 +6,7 @@ import { BackHandler, Keyboard, Linking, Platform } from 'react-native';
 
 import { file, item, slotTimes, streakOf, trialFrom } from '../test/files';
 import { REPLY } from '../test/mockModel';
+import { changeDevice, useData } from './store/data';
 import {
   launch,
   open,
@@ -26,7 +27,6 @@ import {
   setAppState,
   tray,
 } from '../test/phone/device';
-import { changeDevice, useData } from './store/data';
 
 jest.mock('expo-sharing');
 jest.mock('expo-document-picker');
@@ -224,7 +224,7 @@ describe('reminders', () => {
   test('leaving the app right after a tick still cancels its reminder', async () => {
     await open('2026-03-09T17:00Z', file([item('Iron', EVENING)]));
     fireEvent.press(dose('Iron'));
-    await act(async () => setAppState('background'));
+    act(() => setAppState('background'));
     await pass(0);
     expect(device.scheduled.has('2026-03-09/evening')).toBe(false);
   });
@@ -313,7 +313,7 @@ describe('on a phone', () => {
     act(() =>
       listen.mock.calls
         .filter(([event]) => event.endsWith('Show'))
-        .forEach(([, listener]) => listener({})),
+        .forEach(([, listener]) => listener({ endCoordinates: { height: 300, screenY: 500 } })),
     );
     expect(screen.queryAllByRole('tab')).toEqual([]);
   });

@@ -35,13 +35,11 @@ export const postReview = (url, body = REQUEST, { headers, signal } = {}) =>
 export const answerWith =
   (message, finish_reason = 'stop') =>
   (response) =>
-    response
-      .writeHead(200, { 'Content-Type': 'application/json' })
-      .end(
-        JSON.stringify({
-          choices: [{ index: 0, finish_reason, message: { role: 'assistant', ...message } }],
-        }),
-      );
+    response.writeHead(200, { 'Content-Type': 'application/json' }).end(
+      JSON.stringify({
+        choices: [{ index: 0, finish_reason, message: { role: 'assistant', ...message } }],
+      }),
+    );
 
 /** A chat-completions server on loopback. It keeps each request, and answers as it is told. */
 export const startMockModel = async (answer = answerWith({ content: JSON.stringify(REPLY) })) => {

@@ -1,10 +1,10 @@
+import { datesFrom, item } from './files';
 import { summaryOn } from '../src/domain/days';
 import { dosesOn, markDoses } from '../src/domain/doses';
 import { dropItem, putItem } from '../src/domain/history';
 import { streakOn } from '../src/domain/streak';
 import { fromStamp } from '../src/domain/time';
 import { NO_DATA } from '../src/domain/userData';
-import { datesFrom, item } from './files';
 
 export const march = (day) => `2026-03-${String(day).padStart(2, '0')}`;
 

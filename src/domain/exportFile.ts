@@ -37,6 +37,10 @@ export type ExportFile = v.InferOutput<typeof ExportSchema>;
 export const seemsLate = (at: WallTime, date: LocalDate, slotTimes: SlotTimes): boolean =>
   dayOf(at, slotTimes) > date;
 
+/** Storage lists its keys in no fixed order, and the same data should make the same file. */
+const byId = <Value>(map: ReadonlyMap<string, Value>): [string, Value][] =>
+  [...map].sort(([a], [b]) => (a < b ? -1 : 1));
+
 export const writeExport = (data: PortableData, now: Moment): string => {
   const { items, revisions, logbook, celebrated, settings, profile, thread } = data;
   const logs = loggedDates(logbook).flatMap((date) =>
@@ -53,13 +57,13 @@ export const writeExport = (data: PortableData, now: Moment): string => {
   return JSON.stringify({
     format: EXPORT_FORMAT,
     exportedAt: stampOf(now),
-    items: [...items.values()],
+    items: byId(items).map(([, item]) => item),
     logs,
     streak: { ...streakOn(data, dayOf(wallTimeOf(now), settings.slotTimes)), celebrated },
     settings,
     profile,
     advisorMessages: thread,
-    revisions: [...revisions].flatMap(([itemId, list]) =>
+    revisions: byId(revisions).flatMap(([itemId, list]) =>
       list.map((revision) => ({ itemId, ...revision })),
     ),
   });

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { createModel, plusDays } from '../../test/naiveModel';
-import { march, story } from '../../test/story';
 import { summarize } from './days';
 import { dosesOn } from './doses';
 import { SLOTS } from './item';
 import { advance, streakBefore } from './streak';
+import { createModel, plusDays } from '../../test/naiveModel';
+import { march, story } from '../../test/story';
 
 describe('history never changes by itself', () => {
   test('a new dose applies from its own day', () => {

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { item } from '../../test/files';
-import { CARD } from '../../test/workloads';
 import { readBackendAddress } from './backendAddress';
 import { readDose, writeDose } from './doseText';
 import { duplicateSlots } from './item';
 import { BLANK_FORM, formFromCard, readForm, withSuggestion } from './itemForm';
+import { item } from '../../test/files';
+import { CARD } from '../../test/workloads';
 
 const read = (fields, decimalSign = '.') =>
   readForm({ ...BLANK_FORM, name: 'Zinc', slots: ['morning'], ...fields }, decimalSign);

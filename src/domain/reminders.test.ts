@@ -1,9 +1,9 @@
-import { slotTimes } from '../../test/files';
-import { march, story } from '../../test/story';
 import { takenAt } from './doses';
 import { planReminders } from './reminders';
 import { DEFAULT_SLOT_TIMES, positionAt } from './slotTimes';
 import { clockFace, fromStamp, stampOf, toStamp, wallTimeOf } from './time';
+import { slotTimes } from '../../test/files';
+import { march, story } from '../../test/story';
 
 const at = (time, zone = 'UTC') => ({ epochMs: Date.parse(time), zone });
 

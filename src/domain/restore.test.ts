@@ -1,10 +1,10 @@
-import { file, item, log, streakOf } from '../../test/files';
-import { march, story } from '../../test/story';
-import { threadOf, workload } from '../../test/workloads';
 import { summarize } from './days';
 import { dosesOn } from './doses';
 import { writeExport } from './exportFile';
 import { readExport } from './restore';
+import { file, item, log, streakOf } from '../../test/files';
+import { march, story } from '../../test/story';
+import { threadOf, workload } from '../../test/workloads';
 
 const NOW = { epochMs: Date.parse('2026-03-20T12:00Z'), zone: 'Europe/Berlin' };
 const read = (json) => readExport(typeof json === 'string' ? json : JSON.stringify(json), NOW);

@@ -1,6 +1,6 @@
-import { march, story } from '../../test/story';
 import { celebrateUpTo, owedMilestone, runToMilestone } from './milestones';
 import { situationOf } from './situation';
+import { march, story } from '../../test/story';
 
 describe('days and streaks', () => {
   test('correcting a gap joins the runs', () => {

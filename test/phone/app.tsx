@@ -14,7 +14,11 @@ export const launch = async () => {
 
 /** Opens the app at a time, on a phone that holds an export's data, or nothing. */
 export const open = async (now, exported) => {
-  jest.useFakeTimers({ now: new Date(now) });
+  // React's `act` waits on these.
+  jest.useFakeTimers({
+    now: new Date(now),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
   if (exported) device.storage = new Map(storageOf(exported, now));
   await launch();
 };
@@ -25,9 +29,9 @@ export const restart = async () => {
 };
 
 export const resumeAt = async (time) => {
-  await act(async () => setAppState('background'));
+  act(() => setAppState('background'));
   jest.setSystemTime(new Date(time));
-  await act(async () => setAppState('active'));
+  act(() => setAppState('active'));
   await pass();
 };
 

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { device, pressNotification, tray } from '../../../test/phone/device';
 import { createLocalNotifier } from './localNotifier';
 import { createPhoneNotifier } from './phoneNotifier';
+import { device, pressNotification, tray } from '../../../test/phone/device';
 
 const reminder = (date, body = 'Iron') => ({
   date,

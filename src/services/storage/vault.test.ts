@@ -1,7 +1,8 @@
-import sample from '../../../test/samples/storage-format-1.json';
-import sampleExport from '../../../test/samples/export-format-1.json';
+import { createVault } from './vault';
 import { dataOf, storageOf, streakOf, trialFrom } from '../../../test/files';
 import { allowWrites, device, failWritesFrom } from '../../../test/phone/device';
+import sampleExport from '../../../test/samples/export-format-1.json';
+import sample from '../../../test/samples/storage-format-1.json';
 import { threadOf, workload } from '../../../test/workloads';
 import { markDoses } from '../../domain/doses';
 import { writeExport } from '../../domain/exportFile';
@@ -9,7 +10,6 @@ import { putItem } from '../../domain/history';
 import { readExport } from '../../domain/restore';
 import { fromStamp } from '../../domain/time';
 import { NO_DATA } from '../../domain/userData';
-import { createVault } from './vault';
 
 const NOW = '2026-03-09T09:00:00Z';
 const TODAY = '2026-03-09';
