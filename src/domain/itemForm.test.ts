@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBackendAddress } from './backendAddress';
 import { readDose, writeDose } from './doseText';
