@@ -17,6 +17,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // What has no JavaScript of its own to run without a phone.
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fakeStorage'));
 jest.mock('expo-notifications', () => jest.requireActual('./fakeNotifications'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').randomFillSync,
 }));
