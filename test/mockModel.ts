@@ -45,8 +45,9 @@ export const answerWith =
 export const startMockModel = async (answer = answerWith({ content: JSON.stringify(REPLY) })) => {
   const requests = [];
   const server = createServer(async (request, response) => {
-    requests.push({ url: request.url, headers: request.headers, body: await json(request) });
-    answer(response);
+    const body = await json(request);
+    requests.push({ url: request.url, headers: request.headers, body });
+    answer(response, body);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
