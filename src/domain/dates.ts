@@ -2,6 +2,8 @@ import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 import * as v from 'valibot';
 
+import { remember } from './remember';
+
 dayjs.extend(utc);
 
 /** A calendar date, "YYYY-MM-DD". Dates sort as strings. */
@@ -14,9 +16,12 @@ export const DAY_MS = 86_400_000;
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 
 // All calendar arithmetic is done in UTC, where every day has 24 hours.
-export const midnightOf = (date: LocalDate): number => Date.parse(date);
+// Conversions are remembered, because an export asks for the same date log after log.
+export const midnightOf = remember((date: LocalDate): number => Date.parse(date));
 
-export const dateAt = (utcMs: number): LocalDate => new Date(utcMs).toISOString().slice(0, 10);
+const dateOfDay = remember((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+
+export const dateAt = (utcMs: number): LocalDate => dateOfDay(Math.floor(utcMs / DAY_MS));
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   dayjs.utc(midnightOf(date)).add(days, 'day').format('YYYY-MM-DD');
@@ -45,7 +50,8 @@ export const weekFrom = (first: number): number[] =>
 /** The years are bounded so that a mistyped one can't start a walk over millennia. */
 const DATE = /^(19[7-9]\d|2[01]\d\d)-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 
-export const isDate = (text: string): boolean =>
-  DATE.test(text) && (text.slice(8) <= '28' || Number(text.slice(8)) <= daysIn(monthOf(text)));
+export const isDate = remember(
+  (text: string): boolean => DATE.test(text) && Number(text.slice(8)) <= daysIn(monthOf(text)),
+);
 
 export const DateSchema = v.pipe(v.string(), v.check(isDate, 'date'));

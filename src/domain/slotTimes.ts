@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { dateAt, midnightOf, type LocalDate } from './dates';
 import { SLOTS, SlotSchema, type Slot } from './item';
+import { remember } from './remember';
 import { MINUTE_MS, minutesOf, TimeSchema, type WallTime } from './time';
 
 export const DAY_MINUTES = 1440;
@@ -29,8 +30,9 @@ export const timeOfSlot = (times: SlotTimes, slot: Slot): string =>
   times.find((entry) => entry.slot === slot)?.time ?? '';
 
 /** Minutes after midnight at which one day gives way to the next. */
-export const dayEndOf = (times: SlotTimes): number =>
-  minutesOf(timeOfSlot(times, 'night')) < LATE_DAY_END ? LATE_DAY_END : 0;
+export const dayEndOf = remember((times: SlotTimes): number =>
+  minutesOf(timeOfSlot(times, 'night')) < LATE_DAY_END ? LATE_DAY_END : 0,
+);
 
 /** The day that a wall time counts for. */
 export const dayOf = ({ wallMs }: WallTime, times: SlotTimes): LocalDate =>

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { DAY_MS, isDate, midnightOf, type LocalDate } from './dates';
+import { dateAt, DAY_MS, isDate, midnightOf, type LocalDate } from './dates';
+import { remember } from './remember';
 
 export const MINUTE_MS = 60_000;
 
@@ -10,47 +11,40 @@ export type Moment = { readonly epochMs: number; readonly zone: string };
 /** A time as the wall clock showed it: `wallMs` read as UTC, and the minutes east of UTC. */
 export type WallTime = { readonly wallMs: number; readonly offset: number };
 
-const zoneFormats = new Map<string, Intl.DateTimeFormat>();
-const knownOffsets = new Map<string, number>();
 const OFFSET_STEP_MS = 15 * MINUTE_MS;
 
-const lookUpOffset = (epochMs: number, zone: string): number => {
-  let format = zoneFormats.get(zone);
-  if (!format) {
-    try {
-      format = new Intl.DateTimeFormat('en-US', {
-        timeZone: zone,
-        hourCycle: 'h23',
-        year: 'numeric',
-        month: 'numeric',
-        day: 'numeric',
-        hour: 'numeric',
-        minute: 'numeric',
-      });
-    } catch {
-      // A phone can report a zone that its own Intl doesn't know.
-      return -new Date(epochMs).getTimezoneOffset();
-    }
-    zoneFormats.set(zone, format);
+const formatIn = remember((timeZone: string): Intl.DateTimeFormat | null => {
+  try {
+    return new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hourCycle: 'h23',
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    });
+  } catch {
+    return null; // A phone can report a zone that its own Intl doesn't know.
   }
-  const [month = 0, day, year = 0, hour = 0, minute] = format
-    .format(epochMs)
-    .split(/\D+/)
-    .map(Number);
-  return (Date.UTC(year, month - 1, day, hour % 24, minute) - epochMs) / MINUTE_MS;
-};
+});
+
+const lookUpOffset = remember(
+  (epochMs: number, zone: string): number => {
+    const text = formatIn(zone)?.format(epochMs);
+    if (!text) return -new Date(epochMs).getTimezoneOffset();
+    const [month = 0, day, year = 0, hour = 0, minute] = text.split(/\D+/).map(Number);
+    return (Date.UTC(year, month - 1, day, hour % 24, minute) - epochMs) / MINUTE_MS;
+  },
+  (epochMs, zone) => `${zone} ${epochMs}`,
+);
 
 /**
  * Minutes east of UTC. Asked of Intl, because Hermes keeps the old zone in `Date` after a flight,
  * and remembered by the quarter hour, because Intl is slow there.
  */
-const offsetAt = (epochMs: number, zone: string): number => {
-  const step = Math.floor(epochMs / OFFSET_STEP_MS) * OFFSET_STEP_MS;
-  const key = `${zone} ${step}`;
-  const offset = knownOffsets.get(key) ?? lookUpOffset(step, zone);
-  knownOffsets.set(key, offset);
-  return offset;
-};
+const offsetAt = (epochMs: number, zone: string): number =>
+  lookUpOffset(Math.floor(epochMs / OFFSET_STEP_MS) * OFFSET_STEP_MS, zone);
 
 export const wallTimeOf = ({ epochMs, zone }: Moment): WallTime => {
   const offset = offsetAt(epochMs, zone);
@@ -72,7 +66,7 @@ export const wallTimeOn = (date: LocalDate, minutes: number, zone: string): Wall
   return { wallMs, offset: before === after || holds(before) || !holds(after) ? before : after };
 };
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const twoDigits = (value: number): string => `${value < 10 ? '0' : ''}${value}`;
 
 /** "HH:mm" to minutes after midnight. */
 export const minutesOf = (time: string): number =>
@@ -87,8 +81,11 @@ export const clockFace = ({ wallMs }: WallTime): string => timeAt(Math.floor(wal
 export const TimeSchema = v.pipe(v.string(), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'time'));
 
 /** An ISO timestamp that keeps its UTC offset, to the second. */
-export const toStamp = ({ wallMs, offset }: WallTime): string =>
-  `${new Date(wallMs).toISOString().slice(0, 19)}${offset < 0 ? '-' : '+'}${timeAt(Math.abs(offset))}`;
+export const toStamp = (at: WallTime): string => {
+  const seconds = twoDigits(Math.floor(at.wallMs / 1000) % 60);
+  const offset = `${at.offset < 0 ? '-' : '+'}${timeAt(Math.abs(at.offset))}`;
+  return `${dateAt(at.wallMs)}T${clockFace(at)}:${seconds}${offset}`;
+};
 
 export const stampOf = (moment: Moment): string => toStamp(wallTimeOf(moment));
 

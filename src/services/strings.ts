@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 
 import en from '../../assets/locales/en.json';
+import { remember } from '../domain/remember';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,4 +19,7 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
-export const { t } = i18n;
+/** Remembered, since a lookup costs more than drawing its text, and a tap makes over a hundred. */
+export const t = remember(i18n.t as (key: string, options?: object) => unknown, (key, options) =>
+  options ? key + JSON.stringify(options) : key,
+) as typeof i18n.t;

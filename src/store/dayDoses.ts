@@ -5,7 +5,11 @@ import { dosesOn, type Dose } from '../domain/doses';
 import type { History } from '../domain/history';
 import { packedOn } from '../domain/logbook';
 
-type Cached = { readonly inputs: readonly unknown[]; readonly doses: readonly Dose[] };
+type Cached = {
+  readonly inputs: readonly unknown[];
+  readonly doses: readonly Dose[];
+  readonly byKey: ReadonlyMap<string, Dose>;
+};
 
 const DATES_KEPT = 8;
 const cache = new Map<LocalDate, Cached>();
@@ -17,23 +21,26 @@ const looksTheSame = (a: Dose, b: Dose): boolean =>
   a.mark?.late === b.mark?.late &&
   shallow(a.mark?.at, b.mark?.at);
 
-/** A date's doses. One that hasn't changed keeps its identity, so its card doesn't render again. */
-export const selectDoses = (history: History, date: LocalDate): readonly Dose[] => {
+const dayIn = (history: History, date: LocalDate): Cached => {
   const inputs = [history.items, history.revisions, packedOn(history.logbook, date)];
   const cached = cache.get(date);
-  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached.doses;
+  if (cached?.inputs.every((input, index) => input === inputs[index])) return cached;
 
-  const earlier = new Map(cached?.doses.map((dose) => [dose.key, dose]));
   const doses = dosesOn(history, date).map((dose) => {
-    const twin = earlier.get(dose.key);
+    const twin = cached?.byKey.get(dose.key);
     return twin && looksTheSame(twin, dose) ? twin : dose;
   });
+  const day = { inputs, doses, byKey: new Map(doses.map((dose) => [dose.key, dose])) };
   cache.delete(date);
   const [oldest] = cache.keys();
   if (oldest && cache.size >= DATES_KEPT) cache.delete(oldest);
-  cache.set(date, { inputs, doses });
-  return doses;
+  cache.set(date, day);
+  return day;
 };
 
+/** A date's doses. One that hasn't changed keeps its identity, so its card doesn't render again. */
+export const selectDoses = (history: History, date: LocalDate): readonly Dose[] =>
+  dayIn(history, date).doses;
+
 export const selectDose = (history: History, date: LocalDate, key: string): Dose | undefined =>
-  selectDoses(history, date).find((dose) => dose.key === key);
+  dayIn(history, date).byKey.get(key);

@@ -7,6 +7,7 @@ import { Page, PageTitle } from '../../components/Page';
 import { SlotHeading } from '../../components/SlotHeading';
 import { byName, SLOTS } from '../../domain/item';
 import { timeOfSlot } from '../../domain/slotTimes';
+import { useScreenfulFirst } from '../../hooks/useScreenfulFirst';
 import { useTabScroll } from '../../hooks/useTabScroll';
 import { timeText } from '../../services/format';
 import { t } from '../../services/strings';
@@ -14,11 +15,12 @@ import { useData } from '../../store/data';
 
 export const StackScreen = (): ReactNode => {
   const scrollRef = useTabScroll();
+  const limit = useScreenfulFirst();
   const items = [...useData((data) => data.items).values()].sort(byName);
   const slotTimes = useData((data) => data.settings.slotTimes);
   const groups = SLOTS.map((slot) => ({
     slot,
-    members: items.filter((item) => item.slots.includes(slot)),
+    members: items.filter((item) => item.slots.includes(slot)).slice(0, limit),
   })).filter(({ members }) => members.length > 0);
 
   return (

@@ -5,9 +5,10 @@ import { SlotHeading } from '../../../components/SlotHeading';
 import type { LocalDate } from '../../../domain/dates';
 import type { Slot } from '../../../domain/item';
 import { useDoseKeys } from '../../../hooks/useDoseKeys';
+import { useScreenfulFirst } from '../../../hooks/useScreenfulFirst';
 
 const Doses = ({ date, slot }: { date: LocalDate; slot: Slot }): ReactNode => {
-  const keys = useDoseKeys(date, slot);
+  const keys = useDoseKeys(date, slot).slice(0, useScreenfulFirst());
   return (
     <>
       {keys.length > 0 && <SlotHeading slot={slot} />}

@@ -7,6 +7,7 @@ import type { LocalDate } from '../../../domain/dates';
 import { isPending } from '../../../domain/doses';
 import type { Slot } from '../../../domain/item';
 import { useDoseKeys } from '../../../hooks/useDoseKeys';
+import { useScreenfulFirst } from '../../../hooks/useScreenfulFirst';
 import { useData } from '../../../store/data';
 import { selectDoses } from '../../../store/dayDoses';
 import { useNow } from '../../../store/now';
@@ -29,7 +30,10 @@ const isOverAndDone = ({ date, slot }: Props): boolean => {
 /** One slot of today. It folds only as a visit begins, never under the finger. */
 export const SlotSection = ({ date, slot }: Props): ReactNode => {
   const styles = useStyles();
-  const keys = useDoseKeys(date, slot);
+  const limit = useScreenfulFirst();
+  // An earlier slot is drawn whole, or it would push the current one down as it filled.
+  const isEarlier = useNow((now) => now.phases[slot] === 'passed');
+  const keys = useDoseKeys(date, slot).slice(0, isEarlier ? Infinity : limit);
   const [folded, setFolded] = useState(() => isOverAndDone({ date, slot }));
   // An edit, or an undo in Day detail, can reopen a slot. An open dose is never hidden.
   const hasReopened = useData(() => folded && !isOverAndDone({ date, slot }));
