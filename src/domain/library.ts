@@ -35,15 +35,18 @@ export const indexLibrary = (entries: readonly LibraryEntry[]): Library =>
     }),
   );
 
-const RANKS = 4;
+const RANKS = 5;
 const TYPO_FROM_LENGTH = 4;
 
-/** Lower is better: exact, prefix, the starts of words ("vit d"), anywhere. */
+/** Lower is better: exact, prefix, a whole word ("b1"), the starts of words ("vit d"), anywhere. */
 const rankOf = (term: Term, query: string, words: readonly string[]): number | undefined => {
   if (term.folded.startsWith(query)) return term.folded === query ? 0 : 1;
   if (!term.folded.includes(words[0] ?? '')) return undefined;
-  if (words.every((word) => term.words.some((own) => own.startsWith(word)))) return 2;
-  return query.length > 2 && term.folded.includes(query) ? 3 : undefined;
+  if (term.words.includes(query)) return 2;
+  if (words.every((word) => term.words.some((own) => own.startsWith(word)))) {
+    return term.words.includes(words.at(-1) ?? '') ? 2 : 3;
+  }
+  return query.length > 2 && term.folded.includes(query) ? 4 : undefined;
 };
 
 /** Whether `text` starts with `query`, give or take one wrong, extra, missing or swapped letter. */
