@@ -9,7 +9,7 @@ import { themed, useTheme } from '../theme/theme';
 const FIXED_HEADER_FROM = 640;
 
 type Props = PropsWithChildren<
-  Pick<ScrollViewProps, 'onLayout' | 'onContentSizeChange'> & {
+  Pick<ScrollViewProps, 'onLayout'> & {
     header: ReactNode;
     /** Whether the header scrolls away with the panel. By default, only where room is short. */
     headerScrolls?: boolean;

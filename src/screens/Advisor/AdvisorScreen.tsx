@@ -1,20 +1,22 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Composer } from './components/Composer';
 import { MessageView } from './components/MessageView';
 import { Paywall, Renewal } from './components/Paywall';
+import { useNewestInView } from './useNewestInView';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderPill } from '../../components/HeaderPill';
 import { Page, PageTitle } from '../../components/Page';
-import { useTabScroll } from '../../hooks/useTabScroll';
 import { t } from '../../services/strings';
 import { useData } from '../../store/data';
+import { useNow } from '../../store/now';
 import { checkPro, selectProStatus } from '../../store/pro';
+import { space } from '../../theme/scale';
 import { useTheme } from '../../theme/theme';
 
 /** Formatting all 200 messages at once would make the tab slow to open. */
@@ -22,13 +24,12 @@ const SHOWN = { atFirst: 6, more: 30 };
 
 export const AdvisorScreen = (): ReactNode => {
   const navigation = useNavigation();
-  const scrollRef = useTabScroll();
   const { largeText } = useTheme();
   const isFocused = useIsFocused();
   const thread = useData((data) => data.thread);
+  useNow((now) => now.visit); // Offline, Pro can lapse with no change to the data.
   const status = useData(selectProStatus);
   const [hidden, setHidden] = useState(Math.max(0, thread.length - SHOWN.atFirst));
-  const followsEnd = useRef(true);
   const isPro = status === 'active';
   const shown = thread.slice(Math.min(hidden, Math.max(0, thread.length - SHOWN.atFirst)));
 
@@ -36,24 +37,24 @@ export const AdvisorScreen = (): ReactNode => {
     if (isFocused) void checkPro();
   }, [isFocused]);
 
-  const newest = thread.at(-1)?.id;
-  useEffect(() => {
-    followsEnd.current = true;
-  }, [newest]);
+  const newest = `${thread.at(-1)?.id} ${thread.at(-1)?.status} ${isPro}`;
+  const { onNewestLayout, ...scrolling } = useNewestInView(newest);
 
-  const showEarlier = (): void => {
-    followsEnd.current = false;
-    setHidden(Math.max(0, thread.length - shown.length - SHOWN.more));
-  };
+  const parts = shown.map((message) => (
+    <MessageView key={message.id} message={message} canSend={isPro} />
+  ));
+  if (parts.length > 0) {
+    if (!isPro) parts.push(<Renewal key="renewal" status={status} />);
+    parts.splice(-1, 0, <View key={newest} onLayout={onNewestLayout} style={styles.marker} />);
+  }
+
+  const showEarlier = (): void => setHidden(Math.max(0, thread.length - shown.length - SHOWN.more));
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
       <Page
-        scrollRef={scrollRef}
+        {...scrolling}
         headerScrolls={largeText}
-        onContentSizeChange={() => {
-          if (newest && followsEnd.current) scrollRef.current?.scrollToEnd({ animated: false });
-        }}
         header={
           <PageTitle title={t('tabs.Advisor')}>
             {isPro && (
@@ -80,13 +81,14 @@ export const AdvisorScreen = (): ReactNode => {
         {shown.length < thread.length && (
           <Button mode="text" label={t('advisor.earlier')} onPress={showEarlier} />
         )}
-        {shown.map((message) => (
-          <MessageView key={message.id} message={message} canSend={isPro} />
-        ))}
-        {thread.length > 0 && !isPro && <Renewal status={status} />}
+        {parts}
       </Page>
     </KeyboardAvoidingView>
   );
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Measures where the newest part starts, and takes up no room.
+  marker: { height: 1, marginBottom: -1 - space.sm },
+});
