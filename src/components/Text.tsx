@@ -31,6 +31,7 @@ export const Text = ({
   const capped = maxScale !== undefined && textScale > maxScale && font(variant, maxScale);
   return (
     <NativeText
+      aria-level={props.role === 'heading' ? 1 : undefined}
       maxFontSizeMultiplier={maxScale}
       style={[styles[variant], styles[tone], centered && styles.centered, capped, style]}
       {...props}

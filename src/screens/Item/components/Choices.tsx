@@ -62,7 +62,7 @@ const useStyles = themed(({ colors, radius, space, largeText, narrow }) => ({
     flexGrow: 1,
     // Seven thumb-sized days don't fit one narrow row.
     flexBasis: largeText || narrow ? '22%' : '12%',
-    maxWidth: '24.5%',
+    maxWidth: '24%',
     minHeight: size.control,
     alignItems: 'center',
     justifyContent: 'center',
