@@ -83,3 +83,9 @@ export const storageOf = (exported, now) =>
   [...changesBetween(NO_DATA, dataOf(exported, now)).set('format', '1')]
     .filter(([, value]) => value !== null)
     .map(([key, value]) => [`supplement-tracker/data/${key}`, value]);
+
+/** The file with one date's logs taken out. */
+export const without = (exported, date) => ({
+  ...exported,
+  logs: exported.logs.filter((entry) => entry.date !== date),
+});
