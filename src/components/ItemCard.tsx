@@ -6,6 +6,7 @@ import { iconOf } from './itemIcons';
 import { Text, type Tone } from './Text';
 import { Touch, type TouchProps } from './Touch';
 import type { Regimen } from '../domain/item';
+import { TYPE } from '../theme/scale';
 import { themed, useTheme } from '../theme/theme';
 
 type Props = PropsWithChildren<
@@ -30,6 +31,7 @@ export const ItemCard = (props: Props): ReactNode => {
   const styles = useStyles();
   const { largeText, narrow } = useTheme();
   const lines = steady ? 1 : undefined;
+  const lifted = largeText && steady && styles.overLastLine;
   const amountPart = amount !== '' && (
     <Text variant="captionStrong" tone="leaf">
       {amount}
@@ -42,30 +44,33 @@ export const ItemCard = (props: Props): ReactNode => {
         {!largeText && !narrow && <IconTile of={iconOf(item)} onWash={washed} />}
         <View style={styles.texts}>
           <Text variant="strong">{name}</Text>
-          {largeText && amountPart}
+          {largeText && (
+            <View style={[styles.amountLine, styles.clearOfControls]}>{amountPart}</View>
+          )}
           <Text
             variant="caption"
             tone={detailTone ?? 'inkSoft'}
             numberOfLines={lines}
-            style={largeText && steady && styles.underControls}
+            style={largeText && !steady && styles.clearOfControls}
           >
             {!largeText && amountPart}
             {!largeText && amountPart && detail ? ` · ${detail}` : detail || '\u00a0'}
           </Text>
         </View>
-        {children && <View style={styles.trailing}>{children}</View>}
+        {children && <View style={[styles.trailing, lifted]}>{children}</View>}
       </Touch>
-      <View style={[styles.beside, children ? styles.beforeTrailing : null]}>{beside}</View>
+      <View style={[styles.beside, children ? styles.beforeTrailing : null, lifted]}>{beside}</View>
     </View>
   );
 };
 
-const useStyles = themed(({ colors, radius, size, space, largeText, narrow }) => ({
-  frame: { justifyContent: largeText ? 'flex-start' : 'center' },
+// With large text the name has the card's whole width, and the controls share the amount's line.
+const useStyles = themed(({ colors, radius, size, space, largeText, narrow, textScale }) => ({
+  frame: { justifyContent: 'center' },
   card: {
     minHeight: size.touch + space.xl,
     flexDirection: 'row',
-    alignItems: largeText ? 'flex-start' : 'center',
+    alignItems: 'center',
     padding: space.md,
     paddingVertical: space.sm + space.xxs,
     borderRadius: radius.card,
@@ -75,15 +80,16 @@ const useStyles = themed(({ colors, radius, size, space, largeText, narrow }) =>
   texts: {
     flex: 1,
     marginLeft: largeText || narrow ? space.xs : space.md,
-    marginRight: size.touch,
+    marginRight: largeText ? 0 : size.touch,
   },
-  // With large text the controls sit at the top, and the last line runs under them.
-  underControls: { marginRight: -size.touch - size.check },
-  trailing: { marginTop: largeText ? space.xxs : 0 },
+  amountLine: { minHeight: size.touch, justifyContent: 'center' },
+  clearOfControls: { marginRight: size.touch + size.check },
+  overLastLine: { marginBottom: TYPE.caption[2] * textScale },
+  trailing: largeText ? { position: 'absolute', right: space.md, bottom: space.lg } : {},
   beside: {
     position: 'absolute',
     right: space.sm,
-    marginTop: largeText ? space.xs + space.xxs : 0,
+    bottom: largeText ? space.sm + space.xxs : undefined,
   },
   beforeTrailing: { right: space.md + size.check + space.xxs },
 }));

@@ -19,17 +19,22 @@ export const useNewestInView = (name: string): Scrolling => {
   const tops = useRef<{ panel?: number; newest?: number }>({});
   const doneFor = useRef<string>(undefined);
 
-  const measure =
-    (part: 'panel' | 'newest') =>
-    ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
-      if (doneFor.current === name || layout.height === 0) return;
-      tops.current[part] = layout.y;
-      const { panel, newest } = tops.current;
-      if (panel === undefined || newest === undefined) return;
-      scrollRef.current?.scrollTo({ y: Math.max(0, panel + newest - space.md), animated: false });
-      tops.current.newest = undefined;
-      doneFor.current = name;
-    };
+  const measure = (
+    part: 'panel' | 'newest',
+    { nativeEvent: { layout } }: LayoutChangeEvent,
+  ): void => {
+    if (doneFor.current === name || layout.height === 0) return;
+    tops.current[part] = layout.y;
+    const { panel, newest } = tops.current;
+    if (panel === undefined || newest === undefined) return;
+    scrollRef.current?.scrollTo({ y: Math.max(0, panel + newest - space.md), animated: false });
+    tops.current.newest = undefined;
+    doneFor.current = name;
+  };
 
-  return { scrollRef, onPanelLayout: measure('panel'), onNewestLayout: measure('newest') };
+  return {
+    scrollRef,
+    onPanelLayout: (event) => measure('panel', event),
+    onNewestLayout: (event) => measure('newest', event),
+  };
 };
