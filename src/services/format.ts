@@ -18,6 +18,12 @@ const STYLES = {
   time: { timeStyle: 'short' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Hermes on iOS ignores `hourCycle` beside `timeStyle`, and with it the phone's 24-hour switch. */
+const TIME_IN = {
+  h12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  h23: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
 let known: Habits | undefined;
 const formats = new Map<string, Intl.DateTimeFormat>();
 const texts = new Map<string, string>();
@@ -44,7 +50,8 @@ const formatWall = (style: keyof typeof STYLES, wallMs: number): string => {
   let text = texts.get(key);
   if (text === undefined) {
     const { locale, hourCycle } = habits();
-    const options = { ...STYLES[style], hourCycle, timeZone: 'UTC', calendar: 'gregory' };
+    const parts = style === 'time' && hourCycle ? TIME_IN[hourCycle] : STYLES[style];
+    const options = { ...parts, timeZone: 'UTC', calendar: 'gregory' };
     const format = formats.get(style) ?? new Intl.DateTimeFormat(locale, options);
     formats.set(style, format);
     text = format.format(wallMs);
