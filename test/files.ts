@@ -4,7 +4,7 @@ import { readExport } from '../src/domain/restore';
 import { NO_DATA } from '../src/domain/userData';
 import { changesBetween } from '../src/services/storage/layout';
 
-export const SLOT_TIMES = { morning: '08:00', midday: '12:30', evening: '18:00', night: '22:00' };
+const SLOT_TIMES = { morning: '08:00', midday: '12:30', evening: '18:00', night: '22:00' };
 
 export const item = (name, fields = {}) => {
   const { since = '2026-03-01', ...rest } = fields;

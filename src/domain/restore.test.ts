@@ -77,6 +77,15 @@ describe('restore', () => {
     );
   });
 
+  test.each([
+    '2026-03-09 08:04:00+01:00',
+    '2026-03-09T08:04+0100',
+    '2026-03-09T08:04:00.000+01:00',
+  ])('reads the time %s', (at) => {
+    const { data } = read(file([D], [{ ...log(D, march(9)), at }]));
+    expect(JSON.parse(writeExport(data, NOW)).logs[0].at).toBe('2026-03-09T08:04:00+01:00');
+  });
+
   test('keeps a log whose item is gone', () => {
     expect(dosesOn(read(file([], [log(D, march(9))])).data, march(9))).toMatchObject([
       { removed: true, mark: { status: 'taken' } },
@@ -117,6 +126,12 @@ describe('restore', () => {
       'Sunday as 0',
       file([{ ...D, weekdays: [0] }]),
       { path: 'items.0.weekdays.0', why: 'weekday' },
+    ],
+    ['a dose as text', file([{ ...D, doseAmount: 'n/a' }]), { why: 'number', value: '"n/a"' }],
+    [
+      'an unknown status',
+      file([D], [log(D, march(9), 'morning', 'done')]),
+      { why: 'picklist', expected: '("taken" | "skipped")' },
     ],
     ['one id twice', file([D, D]), { path: 'items.1.id', why: 'repeated' }],
     [

@@ -25,6 +25,8 @@ export type RestoreProblem =
       readonly value: string;
       /** A key under "problems" in the strings, where the check has one. */
       readonly why: string;
+      /** The values that are allowed, where they can be listed. */
+      readonly expected: string;
     };
 
 export class RestoreError extends Error {
@@ -40,8 +42,14 @@ export type Restorable = {
   readonly best: number;
 };
 
-const badValue = (path: string, value: unknown, why: string): RestoreError =>
-  new RestoreError({ cause: 'badValue', path, value: JSON.stringify(value).slice(0, 60), why });
+const badValue = (path: string, value: unknown, why: string, expected = ''): RestoreError =>
+  new RestoreError({
+    cause: 'badValue',
+    path,
+    value: JSON.stringify(value).slice(0, 60),
+    why,
+    expected,
+  });
 
 const parseFile = (text: string): ExportFile => {
   const trimmed = text.trim(); // Drops a byte-order mark too.
@@ -62,9 +70,10 @@ const parseFile = (text: string): ExportFile => {
   if (result.success) return result.output;
   const [issue] = result.issues;
   const path = v.getDotPath(issue) ?? '';
+  const why = issue.kind === 'schema' ? issue.type : issue.message;
   throw issue.input === undefined
     ? new RestoreError({ cause: 'missing', path })
-    : badValue(path, issue.input, issue.message);
+    : badValue(path, issue.input, why, issue.expected ?? '');
 };
 
 const readItems = (file: ExportFile): Map<string, Item> => {

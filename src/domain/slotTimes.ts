@@ -5,7 +5,7 @@ import { SLOTS, SlotSchema, type Slot } from './item';
 import { remember } from './remember';
 import { MINUTE_MS, minutesOf, TimeSchema, type WallTime } from './time';
 
-export const DAY_MINUTES = 1440;
+const DAY_MINUTES = 1440;
 /** 04:00, when a late sleeper's day ends. */
 export const LATE_DAY_END = 240;
 

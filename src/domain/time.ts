@@ -90,7 +90,7 @@ export const toStamp = (at: WallTime): string => {
 export const stampOf = (moment: Moment): string => toStamp(wallTimeOf(moment));
 
 const STAMP =
-  /^(.{10})T((?:[01]\d|2[0-3]):[0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?:Z|([+-])([01]\d):?([0-5]\d))$/;
+  /^(.{10})[T ]((?:[01]\d|2[0-3]):[0-5]\d)(?::([0-5]\d)(?:\.\d+)?)?(?:Z|([+-])([01]\d):?([0-5]\d))$/;
 
 /** Reads a timestamp that `StampSchema` has passed. */
 export const fromStamp = (stamp: string): WallTime => {

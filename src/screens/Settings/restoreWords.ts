@@ -11,7 +11,9 @@ export const causeOf = (error: unknown): string => {
   if (problem.cause !== 'badValue') {
     return t(`restore.causes.${problem.cause}`, { ...problem, count: MAX_RESTORE_MB });
   }
-  const why = t(`problems.${isKnown(problem.why) ? problem.why : 'other'}`);
+  const why = t(`problems.${isKnown(problem.why) ? problem.why : 'other'}`, {
+    expected: problem.expected,
+  });
   return t('restore.causes.badValue', { ...problem, why });
 };
 
