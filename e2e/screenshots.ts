@@ -7,6 +7,9 @@ import { launchOptions } from '../scripts/chromium';
 import { runScript } from '../scripts/tools';
 import { showcase } from '../test/workloads';
 
+/** Until the last confetti has landed. */
+const SETTLE_MS = 2500;
+
 runScript(async () => {
   const server = await serveBuild();
   const browser = await chromium.launch(launchOptions());
@@ -17,9 +20,24 @@ runScript(async () => {
       viewport,
       colorScheme,
       timezoneId: 'UTC',
+      locale: 'en-GB',
+      deviceScaleFactor: 1.5,
     });
-    await drive(page).open('2027-01-06T18:10Z', showcase('2027-01-06'));
-    await page.screenshot({ path: `docs/today-${colorScheme}.png` });
+    const app = drive(page);
+    const shoot = async (name) => {
+      await page.mouse.move(0, 0);
+      await page.waitForTimeout(SETTLE_MS);
+      await page.screenshot({ path: `docs/images/${name}-${colorScheme}.png` });
+    };
+    await app.open('2027-01-27T18:10Z', showcase('2027-01-27'));
+    await shoot('today');
+    await app.press('Take all, Evening');
+    await app.dose('Magnesium').click();
+    await app.id('celebration').waitFor();
+    await shoot('celebration');
+    await app.press('Keep going');
+    await app.tab('Calendar');
+    await shoot('calendar');
   }
   await browser.close();
   server.close();

@@ -46,7 +46,7 @@ runScript(async () => {
 
   console.log(`
   In a browser:  ${appOrigins[0]}
-  On a phone:    ${onLan ? `exp://${host}:${appPort}` : 'npm start -- --lan'} (see the README)
+  On a phone:    ${onLan ? `exp://${host}:${appPort}` : 'npm start -- --lan'} (see docs/phone.md)
   Backend:       ${backend.url} (${backend.summary})
 `);
 

@@ -7,7 +7,7 @@ import { listen } from './listen';
 const USAGE = `Usage: supplement-tracker
 
 Serves the web app and its backend at HOST (127.0.0.1) and PORT (8787).
-It takes no arguments. The README lists the environment variables.`;
+It takes no arguments. docs/backend.md lists the environment variables.`;
 
 const main = async (args: readonly string[]): Promise<void> => {
   if (args.some((arg) => arg === '--help' || arg === '-h')) return console.log(USAGE);
