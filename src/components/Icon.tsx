@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Palette } from '../theme/palettes';
@@ -8,10 +8,12 @@ import { themed, useTheme } from '../theme/theme';
 
 type Props = { of: LucideIcon; tone?: keyof Palette; size?: number; weight?: number };
 
-/** Always decoration: whatever holds it has the name. */
-export const Icon = ({ of: Shape, tone = 'ink', size = sizes.icon, weight }: Props): ReactNode => (
+const Glyph = ({ of: Shape, tone = 'ink', size = sizes.icon, weight }: Props): ReactNode => (
   <Shape color={useTheme().colors[tone]} size={size} strokeWidth={weight} aria-hidden />
 );
+
+/** Always decoration: whatever holds it has the name. */
+export const Icon = memo(Glyph);
 
 type TileProps = Pick<Props, 'of' | 'tone'> & { onWash?: boolean };
 

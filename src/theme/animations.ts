@@ -1,10 +1,10 @@
-import type { CSSAnimationKeyframes, CSSAnimationProperties } from 'react-native-reanimated';
+import { css, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { motion } from './scale';
 
 /** Keyframes that Reanimated plays once on the UI thread, holding the last frame. */
 export const playOnce = (
-  animationName: CSSAnimationKeyframes,
+  animationName: CSSAnimationProperties['animationName'],
   animationDuration: number,
   animationDelay = 0,
 ): CSSAnimationProperties => ({
@@ -21,11 +21,12 @@ export const FADE_OUT = playOnce({ from: { opacity: 1 }, to: { opacity: 0 } }, m
 /** Goes from one scale, past another, to rest. */
 export const pop = (from: number, past: number, ms: number, delay = 0): CSSAnimationProperties =>
   playOnce(
-    {
+    // Registered once. A browser lays out the whole page again whenever keyframes are added.
+    css.keyframes({
       from: { transform: [{ scale: from }] },
       '55%': { transform: [{ scale: past }] },
       to: { transform: [{ scale: 1 }] },
-    },
+    }),
     ms,
     delay,
   );

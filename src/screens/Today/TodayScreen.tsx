@@ -6,6 +6,7 @@ import { ProgressHeader } from './components/ProgressHeader';
 import { SlotSection } from './components/SlotSection';
 import { TodayBanners } from './components/TodayBanners';
 import { YesterdayCard } from './components/YesterdayCard';
+import { SLOT_FRAME } from './slotFrame';
 import { useCurrentSlotInView } from './useCurrentSlotInView';
 import { AddItemPill } from '../../components/AddItemPill';
 import { NoItems } from '../../components/NoItems';
@@ -43,6 +44,7 @@ export const TodayScreen = (): ReactNode => {
           <View
             key={`${slot} ${visit}`}
             testID={`slot-${slot}`}
+            style={SLOT_FRAME}
             onLayout={(event) => onSlotLayout(slot, event)}
           >
             <SlotSection date={today} slot={slot} />

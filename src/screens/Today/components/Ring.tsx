@@ -56,6 +56,23 @@ const SweepingArc = ({ share, stroke }: { share: number; stroke: string }): Reac
 
 const Arc = memo(SweepingArc);
 
+const EmptyTrack = (): ReactNode => {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Defs>
+        <SvgGradient id="ring" x1={0.5} y1={0} x2={0.5} y2={1}>
+          <Stop offset={0} stopColor={colors.glowDeep} />
+          <Stop offset={1} stopColor={colors.glowBright} />
+        </SvgGradient>
+      </Defs>
+      <Path {...CIRCLE} stroke={colors.line} strokeOpacity={0.7} />
+    </>
+  );
+};
+
+const Track = memo(EmptyTrack);
+
 /** Taken doses in green, then skipped ones in a muted colour, so a complete day closes it. */
 export const Ring = ({ completing }: { completing: boolean }): ReactNode => {
   const styles = useStyles();
@@ -72,13 +89,7 @@ export const Ring = ({ completing }: { completing: boolean }): ReactNode => {
         </Animated.View>
       )}
       <Svg viewBox="-1 -1 102 102" style={StyleSheet.absoluteFill} aria-hidden>
-        <Defs>
-          <SvgGradient id="ring" x1={0.5} y1={0} x2={0.5} y2={1}>
-            <Stop offset={0} stopColor={colors.glowDeep} />
-            <Stop offset={1} stopColor={colors.glowBright} />
-          </SvgGradient>
-        </Defs>
-        <Path {...CIRCLE} stroke={colors.line} strokeOpacity={0.7} />
+        <Track />
         <Arc share={skipped && (taken + skipped) / scheduled} stroke={colors.muted} />
         <Arc share={taken && taken / scheduled} stroke="url(#ring)" />
       </Svg>
