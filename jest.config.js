@@ -25,6 +25,8 @@ const FLOWS = ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/services/notifier/*
 
 module.exports = {
   testTimeout: 120_000,
+  // By default one core is left idle, which on a machine with two is half of them.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
