@@ -30,8 +30,9 @@ export const weekdayOf = (date: LocalDate): number => dayjs.utc(midnightOf(date)
 
 export const monthOf = (date: LocalDate): Month => date.slice(0, 7);
 
-export const dateIn = (month: Month, day: number): LocalDate =>
-  `${month}-${day < 10 ? '0' : ''}${day}`;
+export const twoDigits = (value: number): string => `${value < 10 ? '0' : ''}${value}`;
+
+export const dateIn = (month: Month, day: number): LocalDate => `${month}-${twoDigits(day)}`;
 
 // The month helpers run in loops over years, where dayjs is too slow without a JIT.
 const monthStart = (month: Month, monthsLater: number): number =>

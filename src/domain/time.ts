@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { dateAt, DAY_MS, isDate, midnightOf, type LocalDate } from './dates';
+import { dateAt, DAY_MS, isDate, midnightOf, twoDigits, type LocalDate } from './dates';
 import { remember } from './remember';
 
 export const MINUTE_MS = 60_000;
@@ -65,8 +65,6 @@ export const wallTimeOn = (date: LocalDate, minutes: number, zone: string): Wall
   const holds = (offset: number): boolean => offsetAt(epochOf({ wallMs, offset }), zone) === offset;
   return { wallMs, offset: before === after || holds(before) || !holds(after) ? before : after };
 };
-
-const twoDigits = (value: number): string => `${value < 10 ? '0' : ''}${value}`;
 
 /** "HH:mm" to minutes after midnight. */
 export const minutesOf = (time: string): number =>
