@@ -21,7 +21,7 @@ export const FADE_OUT = playOnce({ from: { opacity: 1 }, to: { opacity: 0 } }, m
 /** Goes from one scale, past another, to rest. */
 export const pop = (from: number, past: number, ms: number, delay = 0): CSSAnimationProperties =>
   playOnce(
-    // Registered once. A browser lays out the whole page again whenever keyframes are added.
+    // Registered once. Plain keyframes would change a browser's style sheet at every tap.
     css.keyframes({
       from: { transform: [{ scale: from }] },
       '55%': { transform: [{ scale: past }] },
